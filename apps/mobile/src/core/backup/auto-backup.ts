@@ -1,0 +1,3 @@
+import type { Vault } from '../vault/vault';
+
+export async function startAutoBackup(_vault: Vault): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Transaction } from '../vault/sql';
+
+export async function updateSearchIndex(_transaction: Transaction): Promise<void> {}

@@ -1,0 +1,6 @@
+import type { Camera } from '../../src/core/ports/camera';
+import { createFakePermission } from './fake-permission';
+
+export function createFakeCamera(): Camera {
+  return { permission: createFakePermission(), CameraView: () => null };
+}
