@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react';
+
+export function BackupStatusLine(_props: { readonly documentCount: number }): ReactNode {
+  return null;
+}

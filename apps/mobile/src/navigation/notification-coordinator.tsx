@@ -1,0 +1,4 @@
+/** Mounted inside the unlocked vault's `NavigationContainer`. */
+export function NotificationCoordinator(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export type AccessRoutes = { Welcome: undefined; Lock: undefined };

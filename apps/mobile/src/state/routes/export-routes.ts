@@ -1,0 +1,1 @@
+export type ExportRoutes = { Export: { documentIds: string[] } };

@@ -1,0 +1,34 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import type { Pagination } from '../core/vault/sql';
+import type { Vault } from '../core/vault/vault';
+import { useVault, VAULT_QUERY_KEY } from './vault-context';
+
+const ROWS_PER_PAGE = 30;
+
+/** Like `useVaultQuery`, for a list that loads a page of rows at a time. `data` is the flat list. */
+export function usePaginatedVaultQuery<Row>(
+  queryKey: readonly unknown[],
+  readRows: (vault: Vault, pagination: Pagination) => Promise<Row[]>,
+): { query: UseInfiniteQueryResult<Row[]>; loadNextPage: () => void } {
+  const vault = useVault();
+  const query = useInfiniteQuery({
+    queryKey: [VAULT_QUERY_KEY, ...queryKey],
+    queryFn: ({ pageParam }) => readRows(vault, { offset: pageParam, limit: ROWS_PER_PAGE }),
+    initialPageParam: 0,
+    getNextPageParam: (rows, _pages, offset) =>
+      rows.length < ROWS_PER_PAGE ? null : offset + rows.length,
+    select: (data) => data.pages.flatMap((rows) => rows),
+    placeholderData: keepPreviousData,
+  });
+  return {
+    query,
+    loadNextPage() {
+      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    },
+  };
+}

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { sizes, spacing, type ColorName } from './theme';
+import { Touchable, type TouchableProps } from './touchable';
+
+export interface ListRowProps extends Omit<TouchableProps, 'children'> {
+  readonly title: ReactNode;
+  readonly subtitle?: ReactNode;
+  /** Secondary text at the end of the row. */
+  readonly value?: string;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+  readonly hasChevron?: boolean;
+  readonly titleVariant?: 'row' | 'button';
+  readonly titleColor?: ColorName;
+  readonly subtitleColor?: ColorName;
+  readonly titleLineCount?: number;
+}
+
+/** A row of a card. It is pressable if it has `onPress`. */
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  leading,
+  trailing,
+  hasChevron = false,
+  titleVariant,
+  titleColor,
+  subtitleColor = 'secondary',
+  titleLineCount,
+  style,
+  ...touchableProps
+}: ListRowProps): ReactNode {
+  const rowStyle = [styles.row, leading !== undefined && styles.rowWithLeading, style];
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <View style={styles.titles}>
+          <Text variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="secondary" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {value !== undefined && (
+          <Text color="secondary" style={styles.value}>
+            {value}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="secondary" />}
+    </>
+  );
+  if (touchableProps.onPress === undefined)
+    return (
+      <View testID={touchableProps.testID} style={rowStyle}>
+        {content}
+      </View>
+    );
+  return (
+    <Touchable {...touchableProps} style={rowStyle}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  rowWithLeading: { paddingLeft: 14 },
+  // The value wraps below the title when both do not fit, as with large text.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  titles: { flexGrow: 1, maxWidth: '100%' },
+  value: { maxWidth: '100%' },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './text';
+import { sizes, spacing } from './theme';
+
+interface ScreenTitleProps {
+  readonly title: string;
+  /** A string is shown as secondary text. */
+  readonly subtitle?: ReactNode;
+  /** Buttons beside the title. */
+  readonly actions?: ReactNode;
+  /** `true` on a tab, where no `NavigationBar` is above the title. */
+  readonly isTopLevel?: boolean;
+}
+
+/** The large title at the start of a screen's scrolling content. */
+export function ScreenTitle({
+  title,
+  subtitle,
+  actions,
+  isTopLevel = false,
+}: ScreenTitleProps): ReactNode {
+  return (
+    <View style={[styles.container, isTopLevel && styles.topLevel]}>
+      <View style={styles.row}>
+        <Text role="heading" variant="screenTitle" numberOfLines={3} style={styles.title}>
+          {title}
+        </Text>
+        {actions}
+      </View>
+      {typeof subtitle === 'string' ? (
+        <Text variant="secondary" color="secondary">
+          {subtitle}
+        </Text>
+      ) : (
+        subtitle
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: 2, paddingLeft: spacing.xs },
+  topLevel: { paddingTop: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  title: { flex: 1 },
+});
