@@ -1,0 +1,15 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1" />
+    <title>Paperlatch preview</title>
+    <link rel="icon" href="/favicon.svg" />
+    <link rel="stylesheet" href="/preview.css" />
+    <script src="/vendor/canvaskit.js"></script>
+    <script src="/vendor/sqlite3.js"></script>
+  </head>
+  <body>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,17 @@
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+export function downloadFile({
+  name,
+  bytes,
+}: {
+  readonly name: string;
+  readonly bytes: Uint8Array;
+}): void {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(
+    new Blob([new Uint8Array(bytes)], { type: 'application/octet-stream' }),
+  );
+  link.download = name;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import testConfig from './playwright.config';
+
+export default defineConfig({
+  ...testConfig,
+  testDir: 'screenshots',
+  timeout: 600_000,
+  use: { ...testConfig.use, deviceScaleFactor: 2 },
+});
