@@ -12,3 +12,14 @@ export function getSortKey(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/\d+/g, (digits) => digits.padStart(NUMBER_SORT_WIDTH, '0'));
 }
+
+/** Returns `items` in the order of the `getSortKey` of their text. */
+export function sortByText<Item>(items: readonly Item[], getText: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: getSortKey(getText(item)) }))
+    .sort((first, second) => {
+      if (first.key === second.key) return 0;
+      return first.key < second.key ? -1 : 1;
+    })
+    .map(({ item }) => item);
+}
