@@ -1,3 +1,77 @@
-import type { Transaction } from '../vault/sql';
+import { z } from 'zod';
 
-export async function updateSearchIndex(_transaction: Transaction): Promise<void> {}
+import { JSON_LIST_SQL, type Transaction } from '../vault/sql';
+import { createIndexText, PHRASE_BOUNDARY } from './index-text';
+import { readPageEntries } from './page-entries';
+import {
+  getFieldIndexText,
+  listSearchFields,
+  SEARCH_FIELD_COLUMNS_SQL,
+  searchFieldColumnsSchema,
+} from './search-fields';
+
+/** Bounds the memory of a transaction that outdates many entries, such as a restore. */
+const BATCH_SIZE = 200;
+
+const detailsRowSchema = searchFieldColumnsSchema.extend({
+  entryId: z.number(),
+  title: z.string(),
+  folderName: z.string().nullable(),
+});
+
+async function reindexDetails(transaction: Transaction, entryIdsJson: string): Promise<void> {
+  const rows = await transaction.queryRows(
+    detailsRowSchema,
+    `SELECT row_id AS entryId, title, ${SEARCH_FIELD_COLUMNS_SQL},
+       (SELECT name FROM folders WHERE folders.id = folder_id) AS folderName
+     FROM documents WHERE row_id IN ${JSON_LIST_SQL}`,
+    [entryIdsJson],
+  );
+  const entries = rows.map((row) => [
+    row.entryId,
+    createIndexText(row.title),
+    listSearchFields(row).map(getFieldIndexText).join(PHRASE_BOUNDARY),
+  ]);
+  await transaction.execute(`DELETE FROM details_search WHERE rowid IN ${JSON_LIST_SQL}`, [
+    entryIdsJson,
+  ]);
+  await transaction.execute(
+    `INSERT INTO details_search (rowid, title, fields)
+     SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+    [JSON.stringify(entries)],
+  );
+}
+
+async function reindexPages(transaction: Transaction, entryIdsJson: string): Promise<void> {
+  const rows = await readPageEntries(transaction, entryIdsJson);
+  const entries = rows.map((row) => [row.entryId, createIndexText(row.text)]);
+  await transaction.execute(`DELETE FROM page_search WHERE rowid IN ${JSON_LIST_SQL}`, [
+    entryIdsJson,
+  ]);
+  await transaction.execute(
+    'INSERT INTO page_search (rowid, text) SELECT value ->> 0, value ->> 1 FROM json_each(?)',
+    [JSON.stringify(entries)],
+  );
+}
+
+async function reindexStaleEntries(
+  transaction: Transaction,
+  staleTableName: 'stale_details' | 'stale_pages',
+  reindexEntries: (transaction: Transaction, entryIdsJson: string) => Promise<void>,
+): Promise<void> {
+  const entryIds = await transaction.queryValues(
+    z.number(),
+    `SELECT DISTINCT entry_id FROM ${staleTableName} ORDER BY entry_id`,
+  );
+  if (entryIds.length === 0) return;
+  for (let offset = 0; offset < entryIds.length; offset += BATCH_SIZE) {
+    await reindexEntries(transaction, JSON.stringify(entryIds.slice(offset, offset + BATCH_SIZE)));
+  }
+  await transaction.execute(`DELETE FROM ${staleTableName}`);
+}
+
+/** Rewrites the index entries that `transaction` has outdated. */
+export async function updateSearchIndex(transaction: Transaction): Promise<void> {
+  await reindexStaleEntries(transaction, 'stale_details', reindexDetails);
+  await reindexStaleEntries(transaction, 'stale_pages', reindexPages);
+}
