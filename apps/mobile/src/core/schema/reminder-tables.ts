@@ -10,4 +10,21 @@ CREATE TABLE reminders (
   created_at INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX reminders_by_document ON reminders (document_id);
+CREATE INDEX open_reminders_by_date ON reminders (target_date, document_id) WHERE is_done = 0;
+
+-- A new expiry date is a new deadline, so it also reopens a reminder that was done.
+CREATE TRIGGER move_following_reminders AFTER UPDATE OF expiry_date ON documents
+WHEN new.expiry_date IS NOT NULL BEGIN
+  UPDATE reminders SET target_date = new.expiry_date, is_done = 0
+  WHERE document_id = new.id AND follows_expiry_date = 1 AND target_date <> new.expiry_date;
+END;
+
+CREATE INDEX expiring_documents_by_date ON documents (expiry_date, id)
+WHERE expiry_date IS NOT NULL AND deleted_at IS NULL;
+
+-- A dismissal applies only while the document still has this expiry date.
+CREATE TABLE dismissed_expiry_dates (
+  document_id TEXT PRIMARY KEY REFERENCES documents (id) ON DELETE CASCADE,
+  expiry_date TEXT NOT NULL
+) STRICT, WITHOUT ROWID;
 `;
