@@ -106,3 +106,22 @@ export async function insertPage(
   );
   await setPageBlobs(transaction, page.id, page.blobs);
 }
+
+/** Stores the edits, size, image and thumbnail of a page that was rendered again. */
+export async function updatePageRendering(transaction: Transaction, page: Page): Promise<void> {
+  await transaction.execute(
+    'UPDATE pages SET width = ?, height = ?, filter = ?, corners_json = ?, rotation = ? WHERE id = ?',
+    [page.width, page.height, page.filter, JSON.stringify(page.corners), page.rotation, page.id],
+  );
+  const { image, thumbnail } = page.blobs;
+  await setPageBlobs(transaction, page.id, { image, thumbnail });
+}
+
+/** Sets each page's index to the position of its id in `pageIds`. */
+export function setPageOrder(transaction: Transaction, pageIds: readonly string[]): Promise<void> {
+  return transaction.execute(
+    `UPDATE pages SET page_index = page_ids.key
+     FROM json_each(?) AS page_ids WHERE pages.id = page_ids.value`,
+    [JSON.stringify(pageIds)],
+  );
+}

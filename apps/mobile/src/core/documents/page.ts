@@ -44,3 +44,29 @@ export interface Page extends PageEdits, Size {
 
 /** A page belongs to a saved document or to a draft. */
 export type PageOwner = { readonly documentId: string } | { readonly draftId: string };
+
+export class PageLimitError extends Error {
+  override readonly name = 'PageLimitError';
+
+  constructor(pageCount: number) {
+    super(`pageCount must be at most ${MAX_PAGE_COUNT}, got ${pageCount}`);
+  }
+}
+
+export function addRotations(first: Rotation, second: Rotation): Rotation {
+  return rotationSchema.parse((first + second) % 360);
+}
+
+/** Returns whether both edits put each source pixel at the same position. */
+export function hasSameGeometry(first: PageEdits, second: PageEdits): boolean {
+  return (
+    first.rotation === second.rotation &&
+    first.corners.every(
+      ({ x, y }, index) => x === second.corners[index]?.x && y === second.corners[index].y,
+    )
+  );
+}
+
+export function areEditsEqual(first: PageEdits, second: PageEdits): boolean {
+  return first.filter === second.filter && hasSameGeometry(first, second);
+}

@@ -3,6 +3,7 @@ export const PAGE_TABLES_SQL = `
 CREATE TABLE drafts (
   id TEXT PRIMARY KEY,
   document_id TEXT UNIQUE REFERENCES documents (id) ON DELETE CASCADE,
+  title TEXT NOT NULL,
   created_at INTEGER NOT NULL
 ) STRICT;
 
@@ -21,6 +22,13 @@ CREATE TABLE pages (
 ) STRICT;
 CREATE INDEX pages_by_document ON pages (document_id, page_index);
 CREATE INDEX pages_by_draft ON pages (draft_id, page_index) WHERE draft_id IS NOT NULL;
+
+-- Editor changes to a draft's page that are not rendered yet. A pages row always describes its blobs.
+CREATE TABLE pending_page_changes (
+  page_id TEXT PRIMARY KEY REFERENCES pages (id) ON DELETE CASCADE,
+  edits_json TEXT NOT NULL DEFAULT '{}',
+  is_deleted INTEGER NOT NULL DEFAULT 0
+) STRICT, WITHOUT ROWID;
 
 CREATE TABLE page_blobs (
   page_id TEXT NOT NULL REFERENCES pages (id) ON DELETE CASCADE,

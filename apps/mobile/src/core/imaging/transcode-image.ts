@@ -1,0 +1,33 @@
+import type { Rotation } from '../documents/page';
+import type { Skia } from '../ports/skia';
+import { fitSize } from './image-size';
+import {
+  decodeImage,
+  encodeJpeg,
+  getImageSize,
+  resizeImage,
+  rotateImage,
+  type EncodedImage,
+} from './images';
+import { runWithSkia } from './skia-scope';
+
+interface TranscodeOptions {
+  readonly maxLongEdgePx: number;
+  /** From 1 to 100. */
+  readonly quality?: number;
+  /** Applied after the EXIF orientation. */
+  readonly rotation?: Rotation;
+}
+
+/** Converts JPEG, PNG or WebP bytes to an upright JPEG on white, without metadata. */
+export function transcodeImage(
+  skia: Skia,
+  bytes: Uint8Array,
+  { maxLongEdgePx, quality, rotation = 0 }: TranscodeOptions,
+): EncodedImage {
+  return runWithSkia(skia, (scope) => {
+    const image = decodeImage(scope, bytes);
+    const resizedImage = resizeImage(scope, image, fitSize(getImageSize(image), maxLongEdgePx));
+    return encodeJpeg(rotateImage(scope, resizedImage, rotation), quality);
+  });
+}

@@ -1,0 +1,44 @@
+import { addRotations, type Page, type Rotation } from '../documents/page';
+import type { Quadrilateral, Size } from '../geometry/shapes';
+import { decodeImage, getImageSize } from '../imaging/images';
+import { renderPageImage } from '../imaging/render-page';
+import { runWithSkia } from '../imaging/skia-scope';
+import { transcodeImage } from '../imaging/transcode-image';
+import type { Vault } from '../vault/vault';
+import { detectCrop } from './default-edits';
+
+function readSource(vault: Vault, page: Page): Promise<Uint8Array> {
+  return vault.blobs.readBlob('source', page.blobs.source.hash);
+}
+
+export async function readSourceSize(vault: Vault, page: Page): Promise<Size> {
+  const sourceBytes = await readSource(vault, page);
+  // Skia reads only the header until the image is drawn.
+  return runWithSkia(vault.ports.skia, (scope) => getImageSize(decodeImage(scope, sourceBytes)));
+}
+
+/** Returns the document's corners in fractions of the page's source image, or `null` if none is found. */
+export async function detectSourceCorners(vault: Vault, page: Page): Promise<Quadrilateral | null> {
+  const sourceBytes = await readSource(vault, page);
+  return runWithSkia(vault.ports.skia, (scope) =>
+    detectCrop(scope, decodeImage(scope, sourceBytes)),
+  );
+}
+
+/** Returns the corrected page as a JPEG, before any B&W threshold, rotated further by `extraRotation`. */
+export async function renderPageForOcr(
+  vault: Vault,
+  page: Page,
+  extraRotation: Rotation = 0,
+): Promise<Uint8Array> {
+  const { skia } = vault.ports;
+  if (page.filter === 'blackAndWhite') {
+    const rotation = addRotations(page.rotation, extraRotation);
+    const edits = { corners: page.corners, rotation, filter: 'grayscale' } as const;
+    return renderPageImage(skia, await readSource(vault, page), edits).bytes;
+  }
+  const imageBytes = await vault.blobs.readBlob('image', page.blobs.image.hash);
+  if (extraRotation === 0) return imageBytes;
+  return transcodeImage(skia, imageBytes, { maxLongEdgePx: Infinity, rotation: extraRotation })
+    .bytes;
+}
