@@ -1,30 +1,43 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
 
 import { AppProviders } from './components/app-providers';
 import type { Platform } from './core/ports/platform';
-import { createVault, generateVaultCredentials } from './core/vault/open-vault';
-import type { Vault } from './core/vault/vault';
-import { useNavigationTheme } from './navigation/use-navigation-theme';
-import { VaultNavigator } from './navigation/vault-navigator';
-import { VaultProvider } from './state/vault-context';
+import { ErrorBoundary } from './features/lock/error-boundary';
+import { PrivacyOverlay } from './features/lock/privacy-overlay';
+import { RootNavigator } from './navigation/root-navigator';
+import { launchApp, stopApp, useLockStore } from './state/lock-store';
+import { useAutoLock } from './state/use-auto-lock';
 import { useAppFonts } from './ui/use-app-fonts';
 
-export function App({ platform }: { readonly platform: Platform }): ReactNode {
+void SplashScreen.preventAutoHideAsync();
+
+/** The root component. `platform` must not change while it is mounted. */
+export function App({ platform: devicePlatform }: { readonly platform: Platform }): ReactNode {
+  const platform = useAutoLock(devicePlatform);
   const areFontsReady = useAppFonts();
-  const theme = useNavigationTheme();
-  const [vault, setVault] = useState<Vault | null>(null);
+  const isLaunched = useLockStore((state) => state.status !== 'launching');
+
   useEffect(() => {
-    void createVault(platform, generateVaultCredentials(platform.crypto)).then(setVault);
+    // A failed deletion is repeated at the next launch.
+    platform.temporaryFileStore.deleteAllFiles().catch(() => undefined);
+    void launchApp(platform);
+    return stopApp;
   }, [platform]);
-  if (!areFontsReady || vault === null) return null;
+
+  useEffect(() => {
+    if (areFontsReady && isLaunched) SplashScreen.hide();
+  }, [areFontsReady, isLaunched]);
+
+  if (!areFontsReady) return null;
   return (
     <AppProviders platform={platform}>
-      <VaultProvider vault={vault}>
-        <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-          <VaultNavigator />
-        </NavigationContainer>
-      </VaultProvider>
+      <StatusBar style="auto" />
+      <ErrorBoundary>
+        <RootNavigator />
+      </ErrorBoundary>
+      <PrivacyOverlay />
     </AppProviders>
   );
 }

@@ -44,7 +44,14 @@ export const sqlBooleanSchema = z.literal([0, 1]).transform((value) => value ===
 export function createJsonSchema<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
   return z
     .string()
-    .transform((json): unknown => JSON.parse(json))
+    .transform((json, context): unknown => {
+      try {
+        return JSON.parse(json);
+      } catch {
+        context.addIssue({ code: 'custom', message: 'Invalid JSON' });
+        return z.NEVER;
+      }
+    })
     .pipe(schema);
 }
 

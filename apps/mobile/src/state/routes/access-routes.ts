@@ -1,1 +1,12 @@
-export type AccessRoutes = { Welcome: undefined; Lock: undefined };
+export type AccessRoutes = {
+  Welcome: undefined;
+  Setup: undefined;
+  Lock: undefined;
+  ForgotPin: undefined;
+  Recovery: undefined;
+  Erasing: undefined;
+  ChangePin: undefined;
+  EnableBiometrics: undefined;
+  Storage: undefined;
+  EraseVault: undefined;
+};
