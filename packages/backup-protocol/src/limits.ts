@@ -1,0 +1,5 @@
+const MEBIBYTE = 1024 * 1024;
+
+export const MAX_OBJECT_BYTE_COUNT = 64 * MEBIBYTE;
+export const MAX_ENVELOPE_BYTE_COUNT = 32 * MEBIBYTE;
+export const MAX_OBJECT_COUNT = 250_000;
