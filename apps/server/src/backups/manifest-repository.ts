@@ -76,7 +76,10 @@ export function replaceManifest(
       [accountId, referencedByteCount, quotaByteCount],
     );
     if (update.rowCount === 0) {
-      throw new ApiError('quotaExceeded', `The backup exceeds the quota of ${quotaByteCount} bytes`);
+      throw new ApiError(
+        'quotaExceeded',
+        `The backup exceeds the quota of ${quotaByteCount} bytes`,
+      );
     }
     await client.query(
       `INSERT INTO manifests (account_id, hash, bytes) VALUES ($1, $2, $3)

@@ -55,7 +55,10 @@ export function storeObject(
       [accountId, bytes.length, quotaByteCount, role],
     );
     if (update.rowCount === 0) {
-      throw new ApiError('quotaExceeded', `The object exceeds the quota of ${quotaByteCount} bytes`);
+      throw new ApiError(
+        'quotaExceeded',
+        `The object exceeds the quota of ${quotaByteCount} bytes`,
+      );
     }
   });
 }
