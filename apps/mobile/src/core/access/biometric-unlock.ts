@@ -1,6 +1,7 @@
 import { hexToUint8Array, uint8ArrayToHex } from 'uint8array-extras';
 import { z } from 'zod';
 
+import { DAY_MS } from '../dates/calendar-date';
 import type { Clock } from '../ports/clock';
 import type { Ports } from '../ports/platform';
 import type { SecureStore } from '../ports/secure-store';
@@ -10,7 +11,7 @@ import { readAccessRecord, updateAccessRecord, type AccessSettings } from './acc
 import { getRemainingLockoutMs, NO_LOCKOUT } from './lockout';
 
 const BIOMETRIC_ENTRY_KEY = 'paperlatch.biometric';
-const PIN_ENTRY_INTERVAL_MS = 14 * 24 * 60 * 60 * 1000;
+const PIN_ENTRY_INTERVAL_MS = 14 * DAY_MS;
 
 const biometricEntrySchema = createJsonSchema(
   z.object({ directoryName: z.string(), vaultKeyHex: z.string().regex(/^[0-9a-f]{64}$/) }),

@@ -39,6 +39,14 @@ export async function hasActivatedVaultFiles(fileStore: FileStore): Promise<bool
   return false;
 }
 
+/** Returns the name of the directory of an unfinished setup or restore, or `null`. */
+export async function findStagedDirectory(ports: Ports): Promise<string | null> {
+  for (const name of await listInactiveDirectories(ports)) {
+    if (await isStaged(ports.fileStore, name)) return name;
+  }
+  return null;
+}
+
 /** Deletes every staged directory except `retainedName`. The active directory is never deleted. */
 export async function deleteStagedDirectories(ports: Ports, retainedName?: string): Promise<void> {
   const { fileStore } = ports;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { Transaction } from '../vault/sql';
+import type { SqlReader, Transaction } from '../vault/sql';
 import { UnsupportedVaultVersionError } from '../vault/vault-errors';
 import { BACKUP_TABLES_SQL } from './backup-tables';
 import { DOCUMENT_TABLES_SQL } from './document-tables';
@@ -25,14 +25,19 @@ const MIGRATIONS: readonly string[] = [
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-/** Applies the missing migrations. Throws `UnsupportedVaultVersionError` for a newer schema. */
-export async function migrateSchema(transaction: Transaction): Promise<void> {
-  const storedVersion = await transaction.queryValue(z.number(), 'PRAGMA user_version');
+/** Returns the stored version. Throws `UnsupportedVaultVersionError` if it is newer than the app's. */
+export async function readSchemaVersion(reader: SqlReader): Promise<number> {
+  const storedVersion = await reader.queryValue(z.number(), 'PRAGMA user_version');
   if (storedVersion > SCHEMA_VERSION) {
     throw new UnsupportedVaultVersionError(storedVersion, SCHEMA_VERSION);
   }
-  if (storedVersion === SCHEMA_VERSION) return;
-  for (const migration of MIGRATIONS.slice(storedVersion))
+  return storedVersion;
+}
+
+/** Applies the missing migrations. */
+export async function migrateSchema(transaction: Transaction): Promise<void> {
+  for (const migration of MIGRATIONS.slice(await readSchemaVersion(transaction))) {
     await transaction.executeScript(migration);
+  }
   await transaction.executeScript(`PRAGMA user_version = ${SCHEMA_VERSION}`);
 }

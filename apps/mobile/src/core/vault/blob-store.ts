@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DecryptionError } from '../crypto/aes-gcm';
 import { computeSha256 } from '../crypto/sha256';
 import type { Ports } from '../ports/platform';
 import type { BlobCipher, BlobKind } from './blob-format';
@@ -20,7 +21,7 @@ export interface BlobReference {
 export interface BlobLease {
   /** Encrypts and durably stores `plaintext`, and adds the blob to the lease. */
   writeBlob(kind: BlobKind, plaintext: Uint8Array): Promise<BlobReference>;
-  /** Durably stores bytes that are already encrypted, and adds the blob to the lease. */
+  /** Like `writeBlob`, for bytes that are already encrypted. Replaces a corrupt copy of the blob. */
   writeCiphertext(ciphertext: Uint8Array): Promise<BlobReference>;
   /** Adds existing blobs to the lease. */
   retainBlobs(hashes: readonly string[]): void;
@@ -49,10 +50,36 @@ interface BlobStoreOptions {
   readonly lockSignal: AbortSignal;
 }
 
-export function createBlobStore(options: BlobStoreOptions): BlobStore {
-  const { directoryName, cipher, database, lockSignal } = options;
+interface ClosableBlobStore extends BlobStore {
+  /** Resolves when the file writes that began before the lock have finished. */
+  waitForPendingWrites(): Promise<unknown>;
+}
+
+/** Returns a cipher that releases `cipher`, and so its key, when `lockSignal` aborts. */
+function createRevocableCipher(cipher: BlobCipher, lockSignal: AbortSignal): BlobCipher {
+  let activeCipher: BlobCipher | null = cipher;
+  lockSignal.addEventListener('abort', () => {
+    activeCipher = null;
+  });
+
+  function getCipher(): BlobCipher {
+    if (activeCipher === null) throw new VaultLockedError();
+    return activeCipher;
+  }
+
+  return {
+    encryptBlob: async (kind, plaintext) => getCipher().encryptBlob(kind, plaintext),
+    decryptBlob: async (kind, ciphertext) => getCipher().decryptBlob(kind, ciphertext),
+  };
+}
+
+export function createBlobStore(options: BlobStoreOptions): ClosableBlobStore {
+  const { directoryName, database, lockSignal } = options;
   const { crypto, fileStore } = options.ports;
+  const cipher = createRevocableCipher(options.cipher, lockSignal);
   const leasedHashSets = new Set<Set<string>>();
+  const deletionCandidateSets = new Set<Set<string>>();
+  const pendingWrites = new Set<Promise<void>>();
 
   function assertUnlocked(): void {
     if (lockSignal.aborted) throw new VaultLockedError();
@@ -62,65 +89,99 @@ export function createBlobStore(options: BlobStoreOptions): BlobStore {
     return [...leasedHashSets].some((leasedHashes) => leasedHashes.has(hash));
   }
 
+  async function readIntactFile(hash: string): Promise<Uint8Array | null> {
+    const bytes = await fileStore.readFile(getBlobPath(directoryName, hash));
+    return bytes !== null && (await computeSha256(crypto, bytes)) === hash ? bytes : null;
+  }
+
   async function readCiphertext(hash: string): Promise<Uint8Array> {
     assertUnlocked();
-    const ciphertext = await fileStore.readFile(getBlobPath(directoryName, hash));
-    if (ciphertext === null || (await computeSha256(crypto, ciphertext)) !== hash) {
-      throw new CorruptBlobError(hash);
-    }
+    const ciphertext = await readIntactFile(hash);
+    if (ciphertext === null) throw new CorruptBlobError(hash);
     return ciphertext;
   }
 
   async function readBlob(kind: BlobKind, hash: string): Promise<Uint8Array> {
     const ciphertext = await readCiphertext(hash);
     const plaintext = await cipher.decryptBlob(kind, ciphertext).catch((error: unknown) => {
-      throw new CorruptBlobError(hash, error);
+      throw error instanceof DecryptionError ? new CorruptBlobError(hash, error) : error;
     });
     assertUnlocked();
     return plaintext;
   }
 
+  async function writeFileAtomically(path: string, bytes: Uint8Array): Promise<void> {
+    assertUnlocked();
+    const write = fileStore
+      .writeFile(path + PARTIAL_BLOB_SUFFIX, bytes)
+      .then(() => fileStore.renameFile(path + PARTIAL_BLOB_SUFFIX, path));
+    pendingWrites.add(write);
+    try {
+      await write;
+    } finally {
+      pendingWrites.delete(write);
+    }
+  }
+
   function createLease(leasedHashes: Set<string>): BlobLease {
-    async function writeCiphertext(ciphertext: Uint8Array): Promise<BlobReference> {
+    function retainBlobs(hashes: readonly string[]): void {
+      for (const hash of hashes) {
+        leasedHashes.add(hash);
+        for (const candidateHashes of deletionCandidateSets) candidateHashes.delete(hash);
+      }
+    }
+
+    async function retainCiphertext(ciphertext: Uint8Array): Promise<BlobReference> {
       const hash = await computeSha256(crypto, ciphertext);
-      assertUnlocked();
-      leasedHashes.add(hash);
-      const path = getBlobPath(directoryName, hash);
-      await fileStore.writeFile(path + PARTIAL_BLOB_SUFFIX, ciphertext);
-      await fileStore.renameFile(path + PARTIAL_BLOB_SUFFIX, path);
+      retainBlobs([hash]);
       return { hash, byteCount: ciphertext.length };
     }
 
     return {
-      writeCiphertext,
-      writeBlob: async (kind, plaintext) =>
-        writeCiphertext(await cipher.encryptBlob(kind, plaintext)),
-      retainBlobs(hashes) {
-        for (const hash of hashes) leasedHashes.add(hash);
+      retainBlobs,
+      async writeBlob(kind, plaintext) {
+        const ciphertext = await cipher.encryptBlob(kind, plaintext);
+        const reference = await retainCiphertext(ciphertext);
+        await writeFileAtomically(getBlobPath(directoryName, reference.hash), ciphertext);
+        return reference;
+      },
+      async writeCiphertext(ciphertext) {
+        assertUnlocked();
+        const reference = await retainCiphertext(ciphertext);
+        if ((await readIntactFile(reference.hash)) === null) {
+          const path = getBlobPath(directoryName, reference.hash);
+          await fileStore.deletePath(path);
+          await writeFileAtomically(path, ciphertext);
+        }
+        return reference;
       },
     };
   }
 
   async function deleteUnreferencedBlobs(hashes: readonly string[]): Promise<void> {
-    // A lease ends only after its rows are committed, so leases are checked before the rows. They are
-    // checked again before each deletion, because a new lease can begin during the query.
-    const candidateHashes = hashes.filter((hash) => !isLeased(hash));
-    if (candidateHashes.length === 0) return;
+    // A lease ends only after its rows are committed, so leases are checked before the rows. A lease
+    // that begins later removes its blobs from the candidates.
+    const candidateHashes = new Set(hashes.filter((hash) => !isLeased(hash)));
+    if (candidateHashes.size === 0) return;
+    deletionCandidateSets.add(candidateHashes);
     try {
       const unreferencedHashes = await database.queryValues(
         z.string(),
-        `SELECT DISTINCT value FROM ${JSON_LIST_SQL}
+        `SELECT value FROM ${JSON_LIST_SQL}
          WHERE NOT EXISTS (SELECT 1 FROM page_blobs WHERE hash = value)`,
-        [JSON.stringify(candidateHashes)],
+        [JSON.stringify([...candidateHashes])],
       );
       for (const hash of unreferencedHashes) {
-        if (isLeased(hash)) continue;
         const path = getBlobPath(directoryName, hash);
-        await fileStore.deletePath(path);
-        await fileStore.deletePath(path + PARTIAL_BLOB_SUFFIX);
+        for (const deletedPath of [path, path + PARTIAL_BLOB_SUFFIX]) {
+          if (candidateHashes.has(hash) && !lockSignal.aborted)
+            await fileStore.deletePath(deletedPath);
+        }
       }
     } catch {
       // The caller's operation has already succeeded or failed, and this must not change its result.
+    } finally {
+      deletionCandidateSets.delete(candidateHashes);
     }
   }
 
@@ -129,6 +190,7 @@ export function createBlobStore(options: BlobStoreOptions): BlobStore {
     readBlob,
     readCiphertext,
     deleteUnreferencedBlobs,
+    waitForPendingWrites: () => Promise.allSettled([...pendingWrites]),
     async runWithLease(operation) {
       const leasedHashes = new Set<string>();
       leasedHashSets.add(leasedHashes);

@@ -4,12 +4,10 @@ import { z } from 'zod';
 import { importAesKey, KEY_BYTE_COUNT } from '../crypto/aes-gcm';
 import { generateId, generateRandomBytes } from '../crypto/random';
 import type { Crypto } from '../ports/crypto';
-import type { DatabaseConnection } from '../ports/database';
 import type { Ports } from '../ports/platform';
-import { migrateSchema } from '../schema/migrations';
+import { migrateSchema, readSchemaVersion, SCHEMA_VERSION } from '../schema/migrations';
 import { createBlobCipher } from './blob-format';
-import { createSerializedDatabase } from './serialized-database';
-import type { Transaction } from './sql';
+import { createSerializedDatabase, type SerializedDatabase } from './serialized-database';
 import { assembleVault, type Vault, type VaultCredentials } from './vault';
 import { CorruptVaultError, UnsupportedVaultVersionError } from './vault-errors';
 import { deriveSubkey } from './vault-keys';
@@ -32,33 +30,21 @@ export function generateVaultCredentials(crypto: Crypto): VaultCredentials {
   };
 }
 
-async function openConnection(
-  ports: Ports,
-  credentials: VaultCredentials,
-): Promise<DatabaseConnection> {
-  const databaseKey = await deriveSubkey(ports.crypto, credentials.vaultKey, 'database');
-  return ports.database.openConnection(
-    getDatabasePath(credentials.directoryName),
-    uint8ArrayToHex(databaseKey),
-  );
-}
-
-/** Opens the database, runs `initializeSchema` in one transaction, and closes the database if it fails. */
+/** Opens the database and runs `prepareDatabase`. Closes the database if either step fails. */
 async function connectVault(
   ports: Ports,
   credentials: VaultCredentials,
-  initializeSchema: (transaction: Transaction) => Promise<void>,
+  prepareDatabase: (database: SerializedDatabase) => Promise<void>,
 ): Promise<Vault> {
   const { crypto } = ports;
-  const blobKey = await importAesKey(
-    crypto,
-    await deriveSubkey(crypto, credentials.vaultKey, 'blobs'),
+  const { directoryName, vaultKey } = credentials;
+  const blobKey = await importAesKey(crypto, await deriveSubkey(crypto, vaultKey, 'blobs'));
+  const databaseKeyHex = uint8ArrayToHex(await deriveSubkey(crypto, vaultKey, 'database'));
+  const database = createSerializedDatabase(
+    await ports.database.openConnection(getDatabasePath(directoryName), databaseKeyHex),
   );
-  const connection = await openConnection(ports, credentials);
-  const database = createSerializedDatabase(connection);
   try {
-    await connection.executeScript(CONNECTION_PRAGMAS_SQL);
-    await database.runTransaction(initializeSchema);
+    await prepareDatabase(database);
   } catch (error) {
     await database.close();
     throw error;
@@ -73,32 +59,44 @@ export async function createVault(ports: Ports, credentials: VaultCredentials): 
     throw new Error(`A database already exists in directory ${directoryName}`);
   }
   await ports.fileStore.createDirectory(getVaultDirectory(directoryName));
-  return connectVault(ports, credentials, async (transaction) => {
-    await migrateSchema(transaction);
-    await transaction.execute('INSERT INTO vault (id) VALUES (?)', [vaultId]);
+  return connectVault(ports, credentials, async (database) => {
+    await database.executeScript(CONNECTION_PRAGMAS_SQL);
+    await database.runTransaction(async (transaction) => {
+      await migrateSchema(transaction);
+      await transaction.execute('INSERT INTO vault (id) VALUES (?)', [vaultId]);
+    });
   });
 }
 
+/** Checks that the database is readable and belongs to the vault, and returns its schema version. */
+async function verifyDatabase(
+  database: SerializedDatabase,
+  { directoryName, vaultId }: VaultCredentials,
+): Promise<number> {
+  try {
+    await database.executeScript(CONNECTION_PRAGMAS_SQL);
+    const schemaVersion = await readSchemaVersion(database);
+    await database.queryValue(z.literal(vaultId), 'SELECT id FROM vault');
+    return schemaVersion;
+  } catch (error) {
+    if (error instanceof UnsupportedVaultVersionError) throw error;
+    throw new CorruptVaultError(directoryName, error);
+  }
+}
+
 /**
- * Opens and migrates an existing vault. Throws `CorruptVaultError` or `UnsupportedVaultVersionError`
- * without modifying a file.
+ * Opens an existing vault. It writes only to migrate, so a current vault opens on a full disk. Throws
+ * `CorruptVaultError` or `UnsupportedVaultVersionError` without modifying a file.
  */
 export async function openVault(ports: Ports, credentials: VaultCredentials): Promise<Vault> {
-  const { directoryName, vaultId } = credentials;
+  const { directoryName } = credentials;
   // SQLite would create a missing file, and an empty file accepts any key.
   const databaseByteCount = await ports.fileStore.getFileByteCount(getDatabasePath(directoryName));
   if (databaseByteCount === null || databaseByteCount === 0) {
     throw new CorruptVaultError(directoryName, new Error('The database file is missing or empty'));
   }
-  try {
-    return await connectVault(ports, credentials, async (transaction) => {
-      const storedVaultId = await transaction.queryValue(z.string(), 'SELECT id FROM vault');
-      if (storedVaultId !== vaultId)
-        throw new Error(`vaultId must be ${vaultId}, got ${storedVaultId}`);
-      await migrateSchema(transaction);
-    });
-  } catch (error) {
-    if (error instanceof UnsupportedVaultVersionError) throw error;
-    throw new CorruptVaultError(directoryName, error);
-  }
+  return connectVault(ports, credentials, async (database) => {
+    const schemaVersion = await verifyDatabase(database, credentials);
+    if (schemaVersion < SCHEMA_VERSION) await database.runTransaction(migrateSchema);
+  });
 }

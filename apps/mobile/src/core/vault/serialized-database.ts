@@ -10,6 +10,8 @@ export interface SerializedDatabase extends SqlReader {
    * argument: a call on the database itself waits for the transaction and deadlocks.
    */
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+  /** Runs statements outside a transaction, as most pragmas require. */
+  executeScript(sql: string): Promise<void>;
   /** Finishes the calls already made and rejects later ones with `VaultLockedError`. */
   close(): Promise<void>;
 }
@@ -48,6 +50,7 @@ export function createSerializedDatabase(connection: DatabaseConnection): Serial
           throw error;
         }
       }),
+    executeScript: (sql) => enqueueTask(() => connection.executeScript(sql)),
     close() {
       closePromise ??= runExclusively(() => connection.close());
       return closePromise;

@@ -35,7 +35,7 @@ export interface Vault {
   runTransaction<Result>(operation: (transaction: Transaction) => Promise<Result>): Promise<Result>;
   /** Calls `listener` after each committed transaction, until the vault locks. */
   subscribeToCommits(listener: () => void): Unsubscribe;
-  /** Aborts `lockSignal`, finishes the pending transactions and closes the database. */
+  /** Aborts `lockSignal`, finishes the pending transactions and file writes, and closes the database. */
   close(): Promise<void>;
 }
 
@@ -83,11 +83,11 @@ export function assembleVault(
       commitListeners.add(listener);
       return () => commitListeners.delete(listener);
     },
-    close() {
+    async close() {
       commitListeners.clear();
       lockController.abort();
       vaultKey.fill(0);
-      return database.close();
+      await Promise.all([database.close(), blobs.waitForPendingWrites()]);
     },
   };
 }

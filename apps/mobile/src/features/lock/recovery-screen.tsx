@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecoveryReason } from '../../core/access/lock-state';
@@ -22,6 +22,15 @@ export function RecoveryScreen(): ReactNode {
   const platform = usePlatform();
   const reason = useLockStore((state) => (state.status === 'recovery' ? state.reason : null));
   const retryAction = useAsyncAction(() => launchApp(platform));
+
+  // iOS can launch the app while the device is locked and its Keychain is unreadable.
+  useEffect(() => {
+    if (reason !== 'storageError') return undefined;
+    return platform.appLifecycle.subscribeToState((state) => {
+      if (state === 'active') void launchApp(platform);
+    });
+  }, [platform, reason]);
+
   if (reason === null) return null;
 
   // In the other cases the vault is intact, so nothing offers to replace it.
