@@ -9,7 +9,7 @@ async function startPreview(): Promise<void> {
   const platform = await createPreviewPlatform();
   const controls = createPreviewControls(platform);
   // The end-to-end tests call the same controls as the panel.
-  Object.assign(window, { preview: { ...controls, platform } });
+  window.preview = { ...controls, platform };
   registerRootComponent(() => <PreviewShell platform={platform} controls={controls} />);
 }
 

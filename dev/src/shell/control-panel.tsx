@@ -8,6 +8,7 @@ import { DeviceControls } from './device-controls';
 import { NotificationList } from './notification-list';
 import { SelectControl } from './select-control';
 import { usePolling } from './use-polling';
+import { VaultControls } from './vault-controls';
 
 const TIME_STEPS_MS = {
   '70 s': 70_000,
@@ -28,6 +29,7 @@ export function ControlPanel({ platform, controls }: ControlPanelProps): ReactNo
     <div onChange={forceRender} onClick={forceRender}>
       <h1>Paperlatch preview</h1>
       <p>The phone app, with stand-ins for the phone. A reload is a cold start.</p>
+      <VaultControls controls={controls} />
       <section>
         <h2>{new Date(clock.getEpochMs()).toLocaleDateString('en-GB', { dateStyle: 'full' })}</h2>
         <SelectControl
