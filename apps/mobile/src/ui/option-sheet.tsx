@@ -30,9 +30,9 @@ export function OptionSheet<Value>({
   return (
     <Sheet isOpen={isOpen} title={title} onClose={onClose}>
       <ListCard>
-        {options.map((option) => (
+        {options.map((option, index) => (
           <CheckRow
-            key={option.label}
+            key={index}
             title={option.label}
             subtitle={option.description}
             isChecked={option.value === value}

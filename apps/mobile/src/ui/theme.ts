@@ -29,6 +29,7 @@ const lightColors = {
   neutralFill: '#6F6B64',
   onFill: '#FFFFFF',
   highlight: '#FFE9A3',
+  pageHighlight: 'rgba(255, 200, 0, 0.4)',
   pageOutline: '#30C6E6',
   paper: '#FFFFFF',
   backdrop: '#000000',

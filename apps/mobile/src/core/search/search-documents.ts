@@ -15,10 +15,11 @@ import {
   type SearchField,
   type SearchFieldName,
 } from './search-fields';
-import { getFilterConditions, hasActiveFilter, type SearchFilters } from './search-filters';
+import { getFilterConditions, hasActiveFilter } from './search-filters';
 import { parseSearchQuery, type SearchTerm } from './search-query';
 import { findRankedRowIds } from './search-ranking';
-import { createSnippet, findFirstMatch, type HighlightedText } from './snippet';
+import type { SearchRequest } from './search-request';
+import { createSnippet, findFirstMatch, highlightWholeText, type HighlightedText } from './snippet';
 
 const resultRowSchema = documentSummarySchema.extend({
   ...searchFieldColumnsSchema.shape,
@@ -38,11 +39,6 @@ export interface SearchResult {
   readonly match: SearchMatch | null;
 }
 
-export interface SearchRequest {
-  readonly query: string;
-  readonly filters: SearchFilters;
-}
-
 function createFieldSnippet(
   { name, value }: SearchField,
   anchorTerm: SearchTerm,
@@ -51,7 +47,7 @@ function createFieldSnippet(
   if (!isDateField(name)) return createSnippet(value, anchorTerm, terms);
   const spellings = ` ${createDateIndexText(value)}`;
   const isMatch = anchorTerm.some((phrase) => spellings.includes(` ${phrase.join(' ')}`));
-  return isMatch ? { text: value, ranges: [{ start: 0, end: value.length }] } : null;
+  return isMatch ? highlightWholeText(value) : null;
 }
 
 function findFieldMatch(

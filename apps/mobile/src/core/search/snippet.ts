@@ -13,6 +13,10 @@ export interface HighlightedText {
   readonly ranges: readonly TextRange[];
 }
 
+export function highlightWholeText(text: string): HighlightedText {
+  return { text, ranges: [{ start: 0, end: text.length }] };
+}
+
 /** Returns the first match of `term`. A substring test rejects most text before it is tokenized. */
 export function findFirstMatch(text: string, term: SearchTerm): TextRange | undefined {
   const compactText = normalizeText(text);
