@@ -1,3 +1,4 @@
+import { DateTime } from 'luxon';
 import { z } from 'zod';
 
 import { addDays, calendarDateSchema, type CalendarDate } from '../dates/calendar-date';
@@ -50,6 +51,15 @@ export function listExpiringDeadlines(
   limit: number,
 ): Promise<Deadline[]> {
   return listDeadlines(reader, { offset: 0, limit }, addDays(today, UPCOMING_DAY_COUNT));
+}
+
+/** Returns the first anniversary of the past `date` after `today`: the likely date after a renewal. */
+export function getNextAnniversary(date: CalendarDate, today: CalendarDate): CalendarDate {
+  const start = DateTime.fromISO(date, { zone: 'utc' });
+  const elapsedYearCount = Math.floor(
+    DateTime.fromISO(today, { zone: 'utc' }).diff(start, 'years').years,
+  );
+  return start.plus({ years: elapsedYearCount + 1 }).toISODate() ?? today;
 }
 
 /** Moves the expiry date and the open reminders that fall on the deadline to `newDate`. */

@@ -14,10 +14,15 @@ async function dismissDeletedDocumentNotifications({ database, ports }: Vault): 
   }
 }
 
-/** Makes the OS hold exactly the expected notifications. */
+/**
+ * Makes the OS hold exactly the expected notifications. `scheduledIds` collects the ids scheduled since
+ * the unlock. Any other id is scheduled again, because after a force stop Android still lists the
+ * alarms that it has dropped.
+ */
 export async function reconcileNotifications(
   vault: Vault,
   texts: NotificationTexts,
+  scheduledIds = new Set<string>(),
 ): Promise<void> {
   const scheduler = vault.ports.notificationScheduler;
   const { upcoming, due } = await computeExpectedNotifications(vault, texts);
@@ -29,24 +34,21 @@ export async function reconcileNotifications(
   }
   if ((await scheduler.permission.getStatus()) === 'granted') {
     for (const notification of upcoming) {
-      if (!pendingIds.has(notification.id)) await scheduler.scheduleNotification(notification);
+      if (pendingIds.has(notification.id) && scheduledIds.has(notification.id)) continue;
+      // A vault that is being erased must not schedule a title after its notifications were removed.
+      if (vault.lockSignal.aborted) return;
+      await scheduler.scheduleNotification(notification);
+      scheduledIds.add(notification.id);
     }
   }
   await dismissDeletedDocumentNotifications(vault);
 }
 
-interface NotificationReconciler {
-  readonly requestRun: () => Promise<void>;
-  readonly stop: Unsubscribe;
-}
-
 /** Reconciles now, and after each commit, return to the foreground and time zone change. */
-export function startNotificationReconciler(
-  vault: Vault,
-  texts: NotificationTexts,
-): NotificationReconciler {
+export function startNotificationReconciler(vault: Vault, texts: NotificationTexts): Unsubscribe {
   const { appLifecycle, clock } = vault.ports;
-  const job = createBackgroundJob(vault, () => reconcileNotifications(vault, texts));
+  const scheduledIds = new Set<string>();
+  const job = createBackgroundJob(vault, () => reconcileNotifications(vault, texts, scheduledIds));
   let timeZone = clock.getTimeZone();
   let cancelTimer = clock.startTimer(pollTimeZone, TIME_ZONE_POLL_INTERVAL_MS);
 
@@ -62,12 +64,9 @@ export function startNotificationReconciler(
   });
   void job.requestRun();
 
-  return {
-    requestRun: () => job.requestRun(),
-    stop() {
-      cancelTimer();
-      unsubscribeFromCommits();
-      unsubscribeFromLifecycle();
-    },
+  return () => {
+    cancelTimer();
+    unsubscribeFromCommits();
+    unsubscribeFromLifecycle();
   };
 }

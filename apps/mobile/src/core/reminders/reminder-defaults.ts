@@ -5,7 +5,7 @@ import type { Vault } from '../vault/vault';
 import { leadDaysSchema, setLeadDaySelected, type LeadDayCount } from './reminder';
 
 export const DEFAULT_LEAD_DAYS_SETTING: Setting<LeadDayCount[]> = {
-  key: 'defaultLeadDays',
+  key: 'reminderDefaults',
   schema: leadDaysSchema,
   defaultValue: [30, 7],
 };

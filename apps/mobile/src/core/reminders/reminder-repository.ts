@@ -21,6 +21,8 @@ interface ReminderInput extends ReminderFields {
   readonly documentId: string;
   /** The reminder to replace. Without it, a new one is created. */
   readonly reminderId?: string;
+  /** Without it, a reminder stays done unless its date changes. */
+  readonly isDone?: boolean;
 }
 
 /** Returns the document's reminders: the open ones first, then by date. */
@@ -33,7 +35,7 @@ export function listReminders(reader: SqlReader, documentId: string): Promise<Re
   );
 }
 
-/** A reminder follows the expiry date if it is saved with that date. A changed date reopens it. */
+/** A reminder follows the expiry date if it is saved with that date. */
 export async function upsertReminder(
   { ports }: Vault,
   transaction: Transaction,
@@ -63,6 +65,12 @@ export async function upsertReminder(
       targetDate,
     ],
   );
+  if (input.isDone !== undefined) {
+    await transaction.execute('UPDATE reminders SET is_done = ? WHERE id = ?', [
+      Number(input.isDone),
+      reminderId,
+    ]);
+  }
   return reminderId;
 }
 
@@ -71,17 +79,15 @@ export function saveReminder(vault: Vault, input: ReminderInput): Promise<string
   return vault.runTransaction((transaction) => upsertReminder(vault, transaction, input));
 }
 
-export function setReminderDone(vault: Vault, reminderId: string, isDone: boolean): Promise<void> {
-  return vault.runTransaction((transaction) =>
-    transaction.execute('UPDATE reminders SET is_done = ? WHERE id = ?', [
-      Number(isDone),
-      reminderId,
-    ]),
-  );
-}
-
 export function deleteReminder(vault: Vault, reminderId: string): Promise<void> {
   return vault.runTransaction((transaction) =>
     transaction.execute('DELETE FROM reminders WHERE id = ?', [reminderId]),
+  );
+}
+
+export function hasOpenReminder(reader: SqlReader): Promise<boolean> {
+  return reader.queryValue(
+    sqlBooleanSchema,
+    'SELECT EXISTS (SELECT 1 FROM reminders WHERE is_done = 0)',
   );
 }
