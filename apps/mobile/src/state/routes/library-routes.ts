@@ -1,7 +1,11 @@
+/** `highlightsSearchTerms` marks the words of the current search query on the pages. */
+type DocumentParams = { documentId: string; pageIndex?: number; highlightsSearchTerms?: boolean };
+
 export type LibraryRoutes = {
-  /** `highlightsSearchTerms` marks the words of the current search query on the pages. */
-  Document: { documentId: string; pageIndex?: number; highlightsSearchTerms?: boolean };
+  Document: DocumentParams;
+  PageViewer: DocumentParams;
   /** A `folderId` of `null` is Unfiled. */
   Folder: { folderId: string | null };
+  Starred: undefined;
   Trash: undefined;
 };
