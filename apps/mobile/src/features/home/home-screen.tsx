@@ -7,7 +7,9 @@ import { DraftBanner } from '../../components/draft-banner';
 import { ExpiringSection } from '../../components/expiring-section';
 import { QueryBoundary } from '../../components/query-boundary';
 import { readHomeSummary, type HomeSummary } from '../../core/library/home-summary';
+import { lockVault } from '../../state/lock-store';
 import { useVaultQuery } from '../../state/use-vault-query';
+import { IconButton } from '../../ui/icon-button';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/screen-title';
 import { StateCard } from '../../ui/state-card';
@@ -54,6 +56,9 @@ export function HomeScreen(): ReactNode {
           isTopLevel
           title={t('common:tabs.Home')}
           subtitle={query.data && <BackupStatusLine documentCount={query.data.documentCount} />}
+          actions={
+            <IconButton icon="lock-closed-outline" label={t('home.lock')} onPress={lockVault} />
+          }
         />
         <DraftBanner />
         <QueryBoundary query={query}>
