@@ -16,11 +16,18 @@ const MIN_CROP_SIDE_PX = 50;
 const MIN_TURN_SINE = Math.sin((10 * Math.PI) / 180);
 const BISECTION_STEP_COUNT = 16;
 
+/** A corner, or the middle of the side that starts at that corner. */
+export interface CropHandleId {
+  readonly kind: 'corner' | 'side';
+  readonly index: CornerIndex;
+}
+
 /**
  * Returns whether `corners` (fractions of `imageSize`) are inside the image, clockwise and convex,
  * with sides of at least 50 px, or the image's short side if that is less.
  */
 export function isValidCrop(corners: Quadrilateral, imageSize: Size): boolean {
+  'worklet';
   const pixelCorners = scaleCorners(corners, imageSize);
   const minSidePx = Math.min(MIN_CROP_SIDE_PX, imageSize.width, imageSize.height);
   return (
@@ -36,6 +43,7 @@ function constrainCrop(
   target: Quadrilateral,
   imageSize: Size,
 ): Quadrilateral {
+  'worklet';
   if (isValidCrop(target, imageSize)) return target;
   let valid = start;
   let invalid = target;
@@ -49,45 +57,50 @@ function constrainCrop(
   return valid;
 }
 
-/** Moves one corner by `offset` (fractions of `imageSize`), as far as the crop stays valid. */
-export function moveCorner(
+function moveCorner(
   corners: Quadrilateral,
   cornerIndex: CornerIndex,
   offset: Point,
-  imageSize: Size,
 ): Quadrilateral {
-  const target = mapCorners(corners, (corner, index) =>
-    index === cornerIndex
-      ? clampToUnitSquare({ x: corner.x + offset.x, y: corner.y + offset.y })
-      : corner,
+  'worklet';
+  return mapCorners(corners, (corner, index) =>
+    index === cornerIndex ? { x: corner.x + offset.x, y: corner.y + offset.y } : corner,
   );
-  return constrainCrop(corners, target, imageSize);
 }
 
-/**
- * Moves one side parallel to itself by `offset` (fractions of `imageSize`), as far as the crop
- * stays valid. Its ends slide along the adjacent sides, which therefore stay on the page's edges.
- */
-export function moveSide(
-  corners: Quadrilateral,
-  sideIndex: CornerIndex,
-  offset: Point,
-  imageSize: Size,
-): Quadrilateral {
+/** Moves a side parallel to itself. Its ends slide along the adjacent sides, which stay on the page's edges. */
+function moveSide(corners: Quadrilateral, sideIndex: CornerIndex, offset: Point): Quadrilateral {
+  'worklet';
   const start = corners[sideIndex];
   const end = getCorner(corners, sideIndex + 1);
   const normal = { x: start.y - end.y, y: end.x - start.x };
-
-  function slideCorner(corner: Point, neighbor: Point): Point {
+  const offsetDepth = offset.x * normal.x + offset.y * normal.y;
+  return mapCorners(corners, (corner) => {
+    if (corner !== start && corner !== end) return corner;
+    const neighbor = getCorner(corners, corner === start ? sideIndex + 3 : sideIndex + 2);
     const neighborDepth = (neighbor.x - corner.x) * normal.x + (neighbor.y - corner.y) * normal.y;
-    const offsetDepth = offset.x * normal.x + offset.y * normal.y;
-    return clampToUnitSquare(interpolatePoint(corner, neighbor, offsetDepth / neighborDepth));
-  }
-
-  const target = mapCorners(corners, (corner) => {
-    if (corner === start) return slideCorner(start, getCorner(corners, sideIndex + 3));
-    if (corner === end) return slideCorner(end, getCorner(corners, sideIndex + 2));
-    return corner;
+    return interpolatePoint(corner, neighbor, offsetDepth / neighborDepth);
   });
-  return constrainCrop(corners, target, imageSize);
+}
+
+/** Moves `handle` by `offset` (fractions of `imageSize`), as far as the crop stays valid. */
+export function moveHandle(
+  corners: Quadrilateral,
+  { kind, index }: CropHandleId,
+  offset: Point,
+  imageSize: Size,
+): Quadrilateral {
+  'worklet';
+  const target =
+    kind === 'corner' ? moveCorner(corners, index, offset) : moveSide(corners, index, offset);
+  return constrainCrop(corners, mapCorners(target, clampToUnitSquare), imageSize);
+}
+
+export function getHandlePoint(corners: Quadrilateral, { kind, index }: CropHandleId): Point {
+  'worklet';
+  return interpolatePoint(
+    corners[index],
+    getCorner(corners, index + 1),
+    kind === 'corner' ? 0 : 0.5,
+  );
 }

@@ -47,6 +47,7 @@ export function interpolatePoint(start: Point, end: Point, fraction: number): Po
 }
 
 export function getSideLength(corners: Quadrilateral, sideIndex: CornerIndex): number {
+  'worklet';
   return getDistance(corners[sideIndex], getCorner(corners, sideIndex + 1));
 }
 
@@ -97,4 +98,19 @@ export function orderCorners(corners: Quadrilateral): Quadrilateral {
 /** Returns the largest distance between two corners with the same index. */
 export function getMaxCornerDistance(first: Quadrilateral, second: Quadrilateral): number {
   return Math.max(...CORNER_INDICES.map((index) => getDistance(first[index], second[index])));
+}
+
+/** Returns the same outline as `corners`, starting from the corner that best matches `reference`. */
+export function alignCorners(corners: Quadrilateral, reference: Quadrilateral): Quadrilateral {
+  const distances = CORNER_INDICES.map((index) =>
+    getMaxCornerDistance(shiftCorners(corners, index), reference),
+  );
+  return shiftCorners(corners, distances.indexOf(Math.min(...distances)));
+}
+
+/** Returns where `corners` (fractions of an image) lie after the image turns clockwise by `quarterTurnCount` × 90°. */
+export function rotateCorners(corners: Quadrilateral, quarterTurnCount: number): Quadrilateral {
+  if (quarterTurnCount % 4 === 0) return corners;
+  const rotatedOnce = mapCorners(shiftCorners(corners, 3), ({ x, y }) => ({ x: 1 - y, y: x }));
+  return rotateCorners(rotatedOnce, quarterTurnCount - 1);
 }
