@@ -1,1 +1,3 @@
-export const scanScreens = <></>;
+import { captureScreens } from './capture-screens';
+
+export const scanScreens = <>{captureScreens}</>;

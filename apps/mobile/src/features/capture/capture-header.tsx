@@ -60,9 +60,14 @@ export function CaptureHeader({
           />
         )}
       </View>
-      {lowStorage.data === true && <Banner icon="warning-outline" message={t('lowStorage')} />}
-      {hasCaptureFailed && (
-        <Banner icon="alert-circle-outline" tone="danger" message={t('captureFailed')} />
+      {hasCaptureFailed ? (
+        <Banner
+          icon="alert-circle-outline"
+          tone="danger"
+          message={t(lowStorage.data ? 'captureFailedLowStorage' : 'captureFailed')}
+        />
+      ) : (
+        lowStorage.data && <Banner icon="warning-outline" message={t('lowStorage')} />
       )}
     </View>
   );

@@ -36,7 +36,6 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const bottomInset = useBottomInset();
   const cameraRef = useRef<CameraHandle>(null);
   const session = useCameraSession();
-  const autoCapture = useAutoCapture(route.params);
   const { cardSide, setCardMode, capturePage } = useCaptureFlow({ navigation, route });
   const { data: isAutoCaptureOn } = useVaultQuery(['isAutoCaptureEnabled'], ({ database }) =>
     isAutoCaptureEnabled(database),
@@ -44,6 +43,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const pagesQuery = useVaultQuery(['capturedPages', draftId], async ({ database }) =>
     draftId === undefined ? [] : listDraftPages(database, draftId),
   );
+  const pages = pagesQuery.data ?? [];
+  const autoCapture = useAutoCapture(pages.filter(({ id }) => id !== replacedPageId));
 
   const [hasCaptureFailed, setHasCaptureFailed] = useState(false);
   const { run: takePhoto, isPending: isCapturing } = useAsyncAction(
@@ -56,7 +57,6 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     () => setHasCaptureFailed(true),
   );
 
-  const pages = pagesQuery.data ?? [];
   const isKnownEmpty = pagesQuery.data?.length === 0 && !pagesQuery.isFetching && !isCapturing;
   const closing = useCloseCapture(draftId, draftId !== undefined && !isKnownEmpty);
   const isRetake = replacedPageId !== undefined;

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQueries } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 
@@ -9,10 +9,10 @@ import {
   type AutoCaptureStatus,
   type SteadyPage,
 } from '../../core/capture/auto-capture';
-import { readDraftSignatures } from '../../core/capture/draft-signatures';
+import { readThumbnailSignature } from '../../core/capture/thumbnail-signature';
+import type { Page } from '../../core/documents/page';
 import type { DetectedPage } from '../../core/edges/analyze-frame';
 import type { PageSignature } from '../../core/edges/page-signature';
-import type { StackRoutes } from '../../state/routes/routes';
 import { useVault } from '../../state/vault-context';
 import { FRAME_ANIMATION } from './frame-animation';
 
@@ -26,16 +26,19 @@ interface AutoCapture {
   readonly recordCapture: (capture: () => Promise<void>) => Promise<void>;
 }
 
-/** Follows the page in view. Frames cause a render only when the status changes. */
-export function useAutoCapture(params: StackRoutes['Capture']): AutoCapture {
+/** Follows the page in view, which is never `ready` if it is one of `storedPages`. Only a new status causes a render. */
+export function useAutoCapture(storedPages: readonly Page[]): AutoCapture {
   const vault = useVault();
-  const [{ draftId, replacedPageId }] = useState(params);
-  const storedSignatures = useQuery({
-    queryKey: ['draftSignatures', draftId, replacedPageId],
-    queryFn: async () =>
-      draftId === undefined ? [] : readDraftSignatures(vault, draftId, replacedPageId),
-  });
-  const newSignaturesRef = useRef<PageSignature[]>([]);
+  const storedSignatures = useQueries({
+    queries: storedPages.map(({ blobs: { thumbnail } }) => ({
+      queryKey: ['thumbnailSignature', thumbnail.hash],
+      queryFn: () => readThumbnailSignature(vault, thumbnail.hash),
+    })),
+  })
+    .map(({ data }) => data)
+    .filter((signature) => signature !== undefined);
+  // A frame's signature matches later frames even if the stored page was cropped differently.
+  const frameSignaturesRef = useRef<PageSignature[]>([]);
   const steadyPageRef = useRef<SteadyPage | null>(null);
   const [status, setStatus] = useState<AutoCaptureStatus>('searching');
   const progress = useSharedValue(0);
@@ -46,8 +49,8 @@ export function useAutoCapture(params: StackRoutes['Capture']): AutoCapture {
     trackPage(page, isEnabled) {
       const steadyPage = trackSteadyPage(steadyPageRef.current, page, {
         nowMs: vault.ports.clock.getElapsedMs(),
-        isEnabled: isEnabled && !storedSignatures.isPending,
-        capturedSignatures: [...(storedSignatures.data ?? []), ...newSignaturesRef.current],
+        isEnabled,
+        capturedSignatures: [...storedSignatures, ...frameSignaturesRef.current],
       });
       const nextStatus = getAutoCaptureStatus(steadyPage);
       steadyPageRef.current = steadyPage;
@@ -58,7 +61,7 @@ export function useAutoCapture(params: StackRoutes['Capture']): AutoCapture {
     async recordCapture(capture) {
       const steadyPage = steadyPageRef.current;
       await capture();
-      if (steadyPage !== null) newSignaturesRef.current.push(steadyPage.signature);
+      if (steadyPage !== null) frameSignaturesRef.current.push(steadyPage.signature);
     },
   };
 }
