@@ -1,0 +1,71 @@
+import { getLineDistance, hasRole, listPrecedingTokens, type Token } from './date-tokens';
+
+/** What a date means to the document. */
+export type DateField =
+  | 'expiry'
+  | 'return'
+  | 'start'
+  | 'issue'
+  | 'purchase'
+  | 'delivery'
+  | 'unrelated';
+
+export interface DateLabel {
+  readonly token: Token;
+  readonly field: DateField;
+}
+
+const MAX_SUBJECT_TOKEN_DISTANCE = 40;
+/** The subject of a period with a start and an end can be as far away as the document's heading. */
+const MAX_PERIOD_SUBJECT_LINE_DISTANCE = 8;
+const MAX_SUBJECT_LINE_DISTANCE = 2;
+const MAX_PERIOD_START_TOKEN_DISTANCE = 4;
+const SELF_DESCRIBING_FIELDS = ['expiry', 'issue', 'purchase', 'delivery', 'unrelated'] as const;
+
+/**
+ * Returns the meaning of the date that ends at `endToken`, from the nearest subject before it. A policy
+ * that runs until a date expires then, but a hotel stay or a road closure does not.
+ */
+export function resolveEndField(tokens: readonly Token[], endToken: Token): DateField {
+  const precedingTokens = listPrecedingTokens(tokens, endToken, MAX_SUBJECT_TOKEN_DISTANCE);
+  const isPeriod =
+    endToken.date !== undefined ||
+    precedingTokens
+      .slice(0, MAX_PERIOD_START_TOKEN_DISTANCE)
+      .some((token) => hasRole(token, 'start'));
+  let maxLineDistance =
+    endToken.index === endToken.cell.firstTokenIndex ? MAX_SUBJECT_LINE_DISTANCE : 0;
+  if (isPeriod) maxLineDistance = MAX_PERIOD_SUBJECT_LINE_DISTANCE;
+
+  for (const token of precedingTokens) {
+    const lineDistance = getLineDistance(token, endToken);
+    if (lineDistance > maxLineDistance) break;
+    if (!isPeriod && token.sentenceIndex !== endToken.sentenceIndex) break;
+    if (lineDistance === 0 && hasRole(token, 'unrelated', 'delivery')) break;
+    if (lineDistance <= 1 && hasRole(token, 'return')) return 'return';
+    if (hasRole(token, 'expiry', 'validity', 'subject', 'warranty')) return 'expiry';
+  }
+  return 'unrelated';
+}
+
+function resolveField(tokens: readonly Token[], token: Token): DateField | undefined {
+  const field = SELF_DESCRIBING_FIELDS.find((role) => token.roles.includes(role));
+  if (field !== undefined) return field;
+  if (hasRole(token, 'returnDeadline')) return 'return';
+
+  const isLastInCell = token.index === token.cell.lastTokenIndex;
+  const isBeforeDate = !isLastInCell && tokens[token.index + 1]?.date !== undefined;
+  if (isBeforeDate && hasRole(token, 'ambiguousExpiry')) return 'expiry';
+  // Words such as "to" and "from" are labels only if no other word follows them.
+  if (!isBeforeDate && !isLastInCell) return undefined;
+  if (hasRole(token, 'start')) return 'start';
+  if (hasRole(token, 'end')) return resolveEndField(tokens, token);
+  if (hasRole(token, 'due') && resolveEndField(tokens, token) === 'return') return 'return';
+  return undefined;
+}
+
+/** Returns `token` as a label, or `null` if it labels no date. */
+export function parseDateLabel(tokens: readonly Token[], token: Token): DateLabel | null {
+  const field = token.roles.length === 0 ? undefined : resolveField(tokens, token);
+  return field === undefined ? null : { token, field };
+}

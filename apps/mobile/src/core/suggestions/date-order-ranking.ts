@@ -1,0 +1,60 @@
+import type { CalendarDate } from '../dates/calendar-date';
+import type { DateOrder } from '../ports/region';
+import { hasRole, type Token } from './date-tokens';
+import { createPhraseMatcher } from './phrase-matcher';
+import { ENGLISH_DATE_WORDS } from './vocabulary/date-words';
+
+/** The orders that are considered in each region. The first wins a tie. */
+const CANDIDATE_ORDERS: Readonly<Record<DateOrder, readonly DateOrder[]>> = {
+  DMY: ['DMY', 'MDY'],
+  MDY: ['MDY', 'DMY'],
+  YMD: ['YMD', 'DMY', 'MDY'],
+};
+/** Language only breaks ties: one date that is impossible in an order outweighs it. */
+const LANGUAGE_SCORE = 0.5;
+
+const matchEnglishWords = createPhraseMatcher([ENGLISH_DATE_WORDS]);
+
+interface DateOrderEvidence {
+  readonly foldedText: string;
+  readonly tokens: readonly Token[];
+  /** Dates that are known from a machine-readable zone. */
+  readonly verifiedDates: ReadonlySet<CalendarDate>;
+}
+
+function hasOnlyDayFirstLabels({ foldedText, tokens }: DateOrderEvidence): boolean {
+  const labels = tokens.filter((token) =>
+    hasRole(token, 'expiry', 'validity', 'warranty', 'return', 'issue', 'purchase'),
+  );
+  const isEnglish = ({ start, end }: Token): boolean => {
+    const [phrase] = matchEnglishWords(foldedText.slice(start, end));
+    return phrase?.end === end - start && phrase.roles.length > 0;
+  };
+  return labels.length > 0 && !labels.some(isEnglish);
+}
+
+/**
+ * Ranks the field orders by the number of the text's dates that each explains. `isAmbiguous` is set if
+ * the text does not decide and the region differs from the day-first order of most documents.
+ */
+export function rankDateOrders(
+  evidence: DateOrderEvidence,
+  regionOrder: DateOrder,
+): { orders: DateOrder[]; isAmbiguous: boolean } {
+  function getScore(order: DateOrder): number {
+    let score = order === 'DMY' && hasOnlyDayFirstLabels(evidence) ? LANGUAGE_SCORE : 0;
+    for (const { date } of evidence.tokens) {
+      const reading = date?.readings[order] ?? null;
+      if (reading !== null) score += evidence.verifiedDates.has(reading) ? 2 : 1;
+    }
+    return score;
+  }
+
+  const ranking = CANDIDATE_ORDERS[regionOrder]
+    .map((order, index) => ({ order, index, score: getScore(order) }))
+    .sort((first, second) => second.score - first.score || first.index - second.index);
+  return {
+    orders: ranking.map(({ order }) => order),
+    isAmbiguous: regionOrder !== 'DMY' && ranking[0]?.score === ranking[1]?.score,
+  };
+}

@@ -1,0 +1,109 @@
+import type { DocumentType } from '../documents/document';
+import { listHeadings } from './document-type';
+import { listLabeledValues, splitCells } from './labeled-values';
+import type { MachineReadableZone } from './machine-readable-zone';
+
+/** The parts of a title such as "Tenancy agreement – Harbour Lettings". */
+export interface TitleParts {
+  /** What the document calls itself, if that says more than the name of its type. */
+  readonly heading: string | null;
+  /** The holder of an identity document, or the issuer of any other document. */
+  readonly partyName: string | null;
+}
+
+const ISSUER_LINE_COUNT = 3;
+const MAX_NAME_WORD_COUNT = 6;
+const PERSON_NAME_PATTERN = /^\p{Lu}[\p{L}' -]{1,39}$/u;
+const ISSUER_NAME_PATTERN = /^(?=.{0,45}\p{L}{3})\p{Lu}[\p{L}&'.,() -]{2,49}$/u;
+
+/** Converts text in capitals to title case, and keeps any other text as it is. */
+function convertToTitleCase(text: string): string {
+  if (text !== text.toUpperCase()) return text;
+  return text
+    .toLowerCase()
+    .replace(/(?<!\p{L})(?!(?<=')s\b)\p{L}/gu, (letter) => letter.toUpperCase());
+}
+
+function convertToSentenceCase(text: string): string {
+  const remainder = text === text.toUpperCase() ? text.slice(1).toLowerCase() : text.slice(1);
+  return text.charAt(0).toUpperCase() + remainder;
+}
+
+function startsWithLabel(text: string): boolean {
+  return listLabeledValues([text]).some(({ isAtCellStart }) => isAtCellStart);
+}
+
+/** A driving licence in the European format labels the surname "1." and the given names "2.". */
+function findPrintedName(
+  lines: readonly string[],
+  role: 'surname' | 'givenNames',
+): string | undefined {
+  const fieldPattern =
+    role === 'surname' ? /(?:^| )1\.? (\D{2,40})(?= |$)/ : /(?:^| )2\.? (\D{2,40})(?= |$)/;
+  return [
+    ...listLabeledValues(lines)
+      .filter(({ roles }) => roles.includes(role))
+      .flatMap(({ textBeside, textBelow }) => [textBeside, textBelow]),
+    ...lines.map((line) => fieldPattern.exec(line)?.[1]?.trim() ?? ''),
+  ].find((text) => PERSON_NAME_PATTERN.test(text) && !startsWithLabel(text));
+}
+
+function findHolderName(
+  lines: readonly string[],
+  zone: MachineReadableZone | undefined,
+): string | null {
+  const surname = zone?.surname ?? findPrintedName(lines, 'surname');
+  if (surname === undefined) return null;
+  const givenNames = zone?.givenNames ?? findPrintedName(lines, 'givenNames') ?? '';
+  const [firstName = ''] = givenNames.replace(/^(?:mrs?|ms|miss|dr) /i, '').split(' ');
+  return [firstName, surname].map(convertToTitleCase).join(' ').trim();
+}
+
+/** A letterhead or a shop's name is the first short line that is neither a heading nor a label. */
+function findIssuerName(lines: readonly string[], heading: string | undefined): string | null {
+  const name = lines
+    .slice(0, ISSUER_LINE_COUNT)
+    .map((line) => splitCells(line).find((cell) => cell.length > 2) ?? '')
+    // OCR reads a logo as a symbol or a stray character before the name.
+    .map((cell) =>
+      cell.replace(
+        /^(?:[^\p{L}]{1,8} |\p{Ll} |[Ww]elcome to |WELCOME TO )| [^\p{L}\d]{1,8}$/gu,
+        '',
+      ),
+    )
+    .find(
+      (text) =>
+        text !== heading &&
+        ISSUER_NAME_PATTERN.test(text) &&
+        text.split(' ').length <= MAX_NAME_WORD_COUNT &&
+        !startsWithLabel(text),
+    );
+  return name === undefined ? null : convertToTitleCase(name);
+}
+
+export function detectTitleParts(
+  lines: readonly string[],
+  documentType: DocumentType | null,
+  zone: MachineReadableZone | undefined,
+): TitleParts {
+  // An issuer's name can contain the type too, as in "Acme Insurance", and precedes the real heading.
+  const heading = listHeadings(lines)
+    .filter((candidate) => candidate.documentType === documentType)
+    .slice(0, 2)
+    .at(-1);
+  switch (documentType) {
+    case 'passport':
+      return { heading: null, partyName: findHolderName(lines, zone) };
+    case 'id':
+      return {
+        heading: heading === undefined ? null : convertToSentenceCase(heading.documentName),
+        partyName: findHolderName(lines, zone),
+      };
+    default:
+      return {
+        heading: heading === undefined ? null : convertToSentenceCase(heading.text),
+        partyName:
+          zone === undefined ? findIssuerName(lines, heading?.text) : findHolderName(lines, zone),
+      };
+  }
+}

@@ -1,0 +1,64 @@
+import type { DocumentType } from '../documents/document';
+import { foldText } from './fold-text';
+import { splitCells } from './labeled-values';
+import { createPhraseMatcher } from './phrase-matcher';
+import { DOCUMENT_NAMES, TYPICAL_WORDS } from './vocabulary/document-words';
+
+const HEADING_LINE_COUNT = 6;
+const MAX_HEADING_WORD_COUNT = 6;
+const HEADING_SCORE = 5;
+const NAME_SCORE = 2;
+const TYPICAL_WORD_SCORE = 1;
+const MIN_SCORE = 3;
+
+const matchDocumentNames = createPhraseMatcher([DOCUMENT_NAMES]);
+const matchTypicalWords = createPhraseMatcher([TYPICAL_WORDS]);
+
+interface Heading {
+  readonly documentType: DocumentType;
+  /** The whole cell, such as "Certificate of insurance". */
+  readonly text: string;
+  /** The vocabulary phrase as it is printed, such as "insurance". */
+  readonly documentName: string;
+}
+
+/** Returns the short cells near the top of the document that name a document type. */
+export function listHeadings(lines: readonly string[]): Heading[] {
+  return lines
+    .slice(0, HEADING_LINE_COUNT)
+    .flatMap(splitCells)
+    .filter((text) => text.split(' ').length <= MAX_HEADING_WORD_COUNT && !/[\d:]|\.$/.test(text))
+    .flatMap((text) =>
+      matchDocumentNames(foldText(text)).flatMap(({ start, end, roles }) =>
+        roles.map((documentType) => ({ documentType, text, documentName: text.slice(start, end) })),
+      ),
+    );
+}
+
+/** Returns the type with the most evidence in `lines`, or `null` if none has enough or two tie. */
+export function detectDocumentType(lines: readonly string[]): DocumentType | null {
+  const foldedText = foldText(lines.join('\n'));
+  const scoresByType = new Map<DocumentType, number>();
+  for (const { documentType } of listHeadings(lines)) scoresByType.set(documentType, HEADING_SCORE);
+
+  for (const [matchPhrases, score] of [
+    [matchDocumentNames, NAME_SCORE],
+    [matchTypicalWords, TYPICAL_WORD_SCORE],
+  ] as const) {
+    const typesByDistinctPhrase = new Map(
+      matchPhrases(foldedText).map(({ start, end, roles }) => [
+        foldedText.slice(start, end),
+        roles,
+      ]),
+    );
+    for (const documentType of [...typesByDistinctPhrase.values()].flat()) {
+      scoresByType.set(documentType, (scoresByType.get(documentType) ?? 0) + score);
+    }
+  }
+
+  const [best, runnerUp] = [...scoresByType]
+    .map(([documentType, score]) => ({ documentType, score }))
+    .sort((first, second) => second.score - first.score);
+  if (best === undefined || best.score < MIN_SCORE || best.score === runnerUp?.score) return null;
+  return best.documentType;
+}

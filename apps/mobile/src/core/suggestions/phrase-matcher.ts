@@ -1,0 +1,62 @@
+import { mergeConfusableLetters, splitList, type TextSpan } from './fold-text';
+
+/** Comma-separated phrases by role. A phrase can have several roles. */
+export type Vocabulary<Role extends string> = Readonly<Partial<Record<Role, string>>>;
+
+/** A vocabulary phrase, or any other single word, which has no roles. */
+export interface Phrase<Role extends string> extends TextSpan {
+  readonly roles: readonly Role[];
+}
+
+/** A line break, a column gap or the punctuation after a label. */
+const PHRASE_BOUNDARY = /[\n\t:,;]|.{3}/;
+
+/**
+ * Returns a function that splits folded text into phrases, taking the longest match at each word.
+ * Phrases are compared without their spaces, because OCR both drops and inserts them.
+ */
+export function createPhraseMatcher<Role extends string>(
+  vocabularies: readonly Vocabulary<Role>[],
+): (foldedText: string) => Phrase<Role>[] {
+  // A proper prefix of a phrase maps to no roles.
+  const rolesByKey = new Map<string, readonly Role[]>();
+  for (const [role, list] of vocabularies.flatMap(Object.entries) as [Role, string][]) {
+    for (const phrase of splitList(list)) {
+      const key = mergeConfusableLetters(phrase).replace(/[^a-z\d]/g, '');
+      for (let length = 1; length < key.length; length++) {
+        if (!rolesByKey.has(key.slice(0, length))) rolesByKey.set(key.slice(0, length), []);
+      }
+      rolesByKey.set(key, [...(rolesByKey.get(key) ?? []), role]);
+    }
+  }
+
+  function matchPhrase(text: string, words: RegExpExecArray[], firstIndex: number): Phrase<Role> {
+    const start = words[firstIndex]?.index ?? 0;
+    let phrase: Phrase<Role> = { start, end: start, roles: [] };
+    let key = '';
+    let end = start;
+    for (let index = firstIndex, word = words[index]; word !== undefined; word = words[++index]) {
+      const gap = text.slice(end, word.index);
+      if (gap !== '' && gap !== ' ' && PHRASE_BOUNDARY.test(gap)) break;
+      key += word[0];
+      end = word.index + word[0].length;
+      const roles = rolesByKey.get(key);
+      if (index === firstIndex || roles?.length) phrase = { start, end, roles: roles ?? [] };
+      if (roles === undefined) break;
+    }
+    return phrase;
+  }
+
+  return (foldedText) => {
+    const words = [...mergeConfusableLetters(foldedText).matchAll(/[a-z\d]+/g)];
+    const phrases: Phrase<Role>[] = [];
+    let matchedEnd = 0;
+    words.forEach((word, index) => {
+      if (word.index < matchedEnd) return;
+      const phrase = matchPhrase(foldedText, words, index);
+      phrases.push(phrase);
+      matchedEnd = phrase.end;
+    });
+    return phrases;
+  };
+}
