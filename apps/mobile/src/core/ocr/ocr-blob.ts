@@ -20,6 +20,7 @@ const ocrResultSchema = z.object({
 const ocrBlobSchema = createJsonSchema(ocrResultSchema);
 
 export type OcrResult = z.infer<typeof ocrResultSchema>;
+export type OcrWord = OcrResult['words'][number];
 
 export function encodeOcrResult(result: OcrResult): Uint8Array {
   return stringToUint8Array(JSON.stringify(ocrResultSchema.parse(result)));

@@ -26,6 +26,13 @@ export function listPageTexts(reader: SqlReader, owner: PageOwner): Promise<Page
   );
 }
 
+export function joinPageTexts(pageTexts: readonly PageText[]): string {
+  return pageTexts
+    .map(({ text }) => text)
+    .filter(Boolean)
+    .join('\n\n');
+}
+
 /** Pages of drafts come first, because Details is waiting for their suggestions. */
 export async function findNextPendingPage(reader: SqlReader): Promise<Page | null> {
   const pageId = await reader.queryValue(

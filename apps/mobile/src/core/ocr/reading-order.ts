@@ -1,7 +1,5 @@
 import type { Size } from '../geometry/shapes';
-import type { OcrResult } from './ocr-blob';
-
-type OcrWord = OcrResult['words'][number];
+import type { OcrResult, OcrWord } from './ocr-blob';
 
 /** Separates the cells of a table row in `OcrResult.text`. */
 const COLUMN_SEPARATOR = '   ';

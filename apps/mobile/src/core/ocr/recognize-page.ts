@@ -1,10 +1,9 @@
 import type { Page, Rotation } from '../documents/page';
 import type { Rectangle } from '../geometry/shapes';
 import type { RecognizedWord } from '../ports/text-recognizer';
+import { renderPageForOcr } from '../scanning/page-source';
 import type { Vault } from '../vault/vault';
-import { VaultLockedError } from '../vault/vault-errors';
 import type { OcrResult } from './ocr-blob';
-import { readOcrImage, rotateOcrImage } from './ocr-image';
 import { arrangeInReadingOrder, normalizeAngle } from './reading-order';
 
 const RETRY_ROTATIONS: readonly Rotation[] = [90, 270, 180];
@@ -46,13 +45,12 @@ function unrotateBox(box: Rectangle, rotation: Rotation): Rectangle {
 }
 
 async function recognizeAtRotation(
-  { ports, lockSignal }: Vault,
-  jpegBytes: Uint8Array,
+  vault: Vault,
+  page: Page,
   rotation: Rotation,
 ): Promise<RecognizedWord[]> {
-  if (lockSignal.aborted) throw new VaultLockedError();
-  const rotatedBytes = rotation === 0 ? jpegBytes : rotateOcrImage(ports.skia, jpegBytes, rotation);
-  const words = await ports.textRecognizer.recognizeWords(rotatedBytes);
+  const jpegBytes = await renderPageForOcr(vault, page, rotation);
+  const words = await vault.ports.textRecognizer.recognizeWords(jpegBytes);
   return words
     .map((word) => ({
       text: word.text.trim(),
@@ -65,11 +63,10 @@ async function recognizeAtRotation(
 
 /** Recognizes `page`, in the other orientations too if it yields almost nothing as it is. */
 export async function recognizePage(vault: Vault, page: Page): Promise<OcrResult> {
-  const jpegBytes = await readOcrImage(vault, page);
-  let bestWords = await recognizeAtRotation(vault, jpegBytes, 0);
+  let bestWords = await recognizeAtRotation(vault, page, 0);
   for (const rotation of RETRY_ROTATIONS) {
     if (isReliable(bestWords)) break;
-    const words = await recognizeAtRotation(vault, jpegBytes, rotation);
+    const words = await recognizeAtRotation(vault, page, rotation);
     const minCount = countReliableCharacters(bestWords) * MIN_IMPROVEMENT_RATIO;
     if (countReliableCharacters(words) > minCount) bestWords = words;
   }

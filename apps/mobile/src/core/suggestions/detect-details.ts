@@ -24,7 +24,7 @@ export interface DetectedDetails {
   readonly docNumber: string | null;
   readonly issueDate: CalendarDate | null;
   /** The deadlines that have not passed, latest first. */
-  readonly deadlines: readonly DetectedDeadline[];
+  readonly deadlines: DetectedDeadline[];
 }
 
 function detectIssueDate(
