@@ -1,0 +1,100 @@
+import { findStagedDirectory, stageVaultDirectory } from '../access/vault-directories';
+import { generateId } from '../crypto/random';
+import { setPageText } from '../documents/page-repository';
+import { readOcrResult } from '../ocr/ocr-blob';
+import type { FileStore } from '../ports/file-store';
+import type { Ports } from '../ports/platform';
+import { DEFAULT_LEAD_DAYS_SETTING } from '../reminders/reminder-defaults';
+import { createVault } from '../vault/open-vault';
+import { writeSetting } from '../vault/settings';
+import type { Vault, VaultCredentials } from '../vault/vault';
+import { getDatabasePath } from '../vault/vault-paths';
+import { assertNotAborted } from './backup-errors';
+import type { OpenedBackup } from './backup-reader';
+import type { SnapshotDocument } from './snapshot';
+import { insertSnapshotDocument, insertSnapshotFolders } from './snapshot-insertion';
+import { stageBlobs } from './staged-blobs';
+import type { TransferOptions } from './transfer';
+
+/** Bounds the text that one transaction indexes. */
+const DOCUMENTS_PER_TRANSACTION = 100;
+
+async function deleteDatabase(fileStore: FileStore, directoryName: string): Promise<void> {
+  await fileStore.deletePath(`${getDatabasePath(directoryName)}-journal`);
+  await fileStore.deletePath(getDatabasePath(directoryName));
+}
+
+function insertDocuments(
+  vault: Vault,
+  documents: readonly SnapshotDocument[],
+  stagedHashes: ReadonlySet<string>,
+): Promise<void> {
+  return vault.runTransaction(async (transaction) => {
+    for (const document of documents) await insertSnapshotDocument(transaction, document);
+    for (const page of documents.flatMap((document) => document.pages)) {
+      if (page.blobs.ocr === undefined) continue;
+      if (stagedHashes.has(page.blobs.ocr.hash)) {
+        await setPageText(transaction, page.id, (await readOcrResult(vault, page)).text);
+      } else {
+        // The backup omitted a corrupt OCR blob, which recognizing the page again replaces.
+        await transaction.execute("UPDATE pages SET ocr_status = 'pending' WHERE id = ?", [
+          page.id,
+        ]);
+      }
+    }
+  });
+}
+
+async function insertSnapshot(
+  vault: Vault,
+  backup: OpenedBackup,
+  { signal, onProgress }: TransferOptions,
+): Promise<void> {
+  const { snapshot } = backup;
+  const { documentCount } = backup.manifest;
+  const stagedHashes = new Set(backup.blobs.map((blob) => blob.hash));
+  await vault.runTransaction(async (transaction) => {
+    await writeSetting(transaction, DEFAULT_LEAD_DAYS_SETTING, snapshot.defaultLeadDays);
+    await insertSnapshotFolders(transaction, snapshot);
+  });
+  for (let index = 0; index < snapshot.documents.length; index += DOCUMENTS_PER_TRANSACTION) {
+    assertNotAborted(signal);
+    const fraction = index / snapshot.documents.length;
+    const completedDocumentCount = Math.floor(fraction * documentCount);
+    onProgress?.({ phase: 'indexing', fraction, completedDocumentCount, documentCount });
+    const documents = snapshot.documents.slice(index, index + DOCUMENTS_PER_TRANSACTION);
+    await insertDocuments(vault, documents, stagedHashes);
+  }
+  await vault.runTransaction((transaction) =>
+    backup.source.recordAsLastBackup(transaction, backup),
+  );
+}
+
+/**
+ * Builds a complete, verified and closed vault from `backup` in a staged directory, and returns the
+ * credentials to activate it with. The active vault is untouched. A repeated call reads only the
+ * objects that the interrupted one did not store.
+ */
+export async function stageRestore(
+  ports: Ports,
+  backup: OpenedBackup,
+  options: TransferOptions = {},
+): Promise<VaultCredentials> {
+  const directoryName = (await findStagedDirectory(ports)) ?? generateId(ports.crypto);
+  await stageVaultDirectory(ports, directoryName);
+  await deleteDatabase(ports.fileStore, directoryName);
+  await stageBlobs(ports.fileStore, directoryName, backup, options);
+
+  const credentials = {
+    directoryName,
+    vaultId: backup.manifest.vaultId,
+    vaultKey: backup.vaultKey,
+  };
+  const vault = await createVault(ports, credentials);
+  try {
+    await insertSnapshot(vault, backup, options);
+  } finally {
+    await vault.close();
+  }
+  return credentials;
+}
