@@ -1,4 +1,10 @@
-import { parseDateLabel, resolveEndField, type DateField, type DateLabel } from './date-labels';
+import {
+  MAX_INTERVENING_WORD_COUNT,
+  parseDateLabel,
+  resolveEndField,
+  type DateField,
+  type DateLabel,
+} from './date-labels';
 import { getLineDistance, hasRole, type Token } from './date-tokens';
 
 /** Consecutive labels and the consecutive dates that follow them. */
@@ -10,7 +16,6 @@ interface Block {
 type Pair = readonly [label: DateLabel | undefined, date: Token | undefined];
 
 const MAX_LINE_DISTANCE = 3;
-const MAX_INTERVENING_WORD_COUNT = 3;
 /** Bounds the search for the nearest column. */
 const MAX_COLUMN_COUNT = 8;
 
@@ -47,7 +52,8 @@ function isWithinReach(label: Token, date: Token): boolean {
   if (label.cell === date.cell) return tokenCount <= MAX_INTERVENING_WORD_COUNT;
   const trailingWordCount = label.cell.lastTokenIndex - label.index;
   const leadingWordCount = date.index - date.cell.firstTokenIndex;
-  if (getLineDistance(label, date) > 1 && leadingWordCount > 0) return false;
+  const isInSentence = /[a-z] $/.test(date.precedingText);
+  if (leadingWordCount > 0 && (isInSentence || getLineDistance(label, date) > 1)) return false;
   return trailingWordCount + leadingWordCount <= MAX_INTERVENING_WORD_COUNT;
 }
 

@@ -13,6 +13,13 @@ const CANDIDATE_ORDERS: Readonly<Record<DateOrder, readonly DateOrder[]>> = {
 /** Language only breaks ties: one date that is impossible in an order outweighs it. */
 const LANGUAGE_SCORE = 0.5;
 
+/** A format that is printed beside a label, such as "MM/DD/YYYY". It counts as one date. */
+const FORMAT_HINT_PATTERNS: Readonly<Record<DateOrder, RegExp>> = {
+  DMY: /\b(?:dd|tt|jj|gg)[-/. ]?mm/,
+  MDY: /\bmm[-/. ]?dd[-/. ]?yy/,
+  YMD: /yy[-/. ]?mm[-/. ]?dd\b/,
+};
+
 const matchEnglishWords = createPhraseMatcher([ENGLISH_DATE_WORDS]);
 
 interface DateOrderEvidence {
@@ -43,6 +50,7 @@ export function rankDateOrders(
 ): { orders: DateOrder[]; isAmbiguous: boolean } {
   function getScore(order: DateOrder): number {
     let score = order === 'DMY' && hasOnlyDayFirstLabels(evidence) ? LANGUAGE_SCORE : 0;
+    if (FORMAT_HINT_PATTERNS[order].test(evidence.foldedText)) score += 1;
     for (const { date } of evidence.tokens) {
       const reading = date?.readings[order] ?? null;
       if (reading !== null) score += evidence.verifiedDates.has(reading) ? 2 : 1;

@@ -1,6 +1,7 @@
 import type { DurationLikeObject } from 'luxon';
 
 import type { CalendarDate } from '../dates/calendar-date';
+import { splitCells } from './fold-text';
 import { createPhraseMatcher, type Phrase } from './phrase-matcher';
 import { extractPrintedDates, type PrintedDate } from './printed-dates';
 import { extractPrintedDurations } from './printed-durations';
@@ -49,6 +50,24 @@ function listLexemes(foldedText: string, today: CalendarDate): Lexeme[] {
   ].sort((first, second) => first.start - second.start);
 }
 
+/** Returns the cell that continues after `gap`: `cell` itself, the next column or the next line. */
+function advanceCell(cell: Cell, gap: string, gapStart: number, firstTokenIndex: number): Cell {
+  const lineOffset = gap.lastIndexOf('\n') + 1;
+  if (lineOffset === 0) {
+    return splitCells(gap).length === 1
+      ? cell
+      : { ...cell, columnIndex: cell.columnIndex + 1, firstTokenIndex };
+  }
+  return {
+    lineIndex: cell.lineIndex + 1,
+    lineStart: gapStart + lineOffset,
+    // The line can begin with cells that hold only a dash.
+    columnIndex: splitCells(gap.slice(lineOffset).trimStart()).length - 1,
+    firstTokenIndex,
+    lastTokenIndex: firstTokenIndex,
+  };
+}
+
 /** Splits `foldedText` into tokens. The distance between two tokens is the difference of their indexes. */
 export function tokenizeText(foldedText: string, today: CalendarDate): Token[] {
   const tokens: Token[] = [];
@@ -62,7 +81,7 @@ export function tokenizeText(foldedText: string, today: CalendarDate): Token[] {
   let previous: Lexeme = { start: 0, end: 0, roles: [] };
   let sentenceIndex = 0;
   // The words after the slash in "Date of expiry / Geçerlilik tarihi" repeat the label.
-  let isTranslation = false;
+  let translatedCell: Cell | null = null;
 
   for (const lexeme of listLexemes(foldedText, today)) {
     const { start, end, roles, date, duration } = lexeme;
@@ -71,29 +90,15 @@ export function tokenizeText(foldedText: string, today: CalendarDate): Token[] {
     if (gap !== ' ') {
       const isAfterFullWord = previous.end - previous.start >= MIN_SENTENCE_FINAL_WORD_LENGTH;
       if (isAfterFullWord && /^[.?!;]\s/.test(gap)) sentenceIndex++;
-      if (gap.includes('\n')) {
-        const lineStart = previous.end + gap.lastIndexOf('\n') + 1;
-        cell = {
-          ...cell,
-          lineIndex: cell.lineIndex + 1,
-          lineStart,
-          columnIndex: 0,
-          firstTokenIndex: index,
-        };
-        isTranslation = false;
-      } else if (/\t| {2}/.test(gap)) {
-        cell = { ...cell, columnIndex: cell.columnIndex + 1, firstTokenIndex: index };
-        isTranslation = false;
-      } else if (gap.includes('/') && previous.roles.length > 0) {
-        isTranslation = true;
-      }
+      if (gap.includes('/') && previous.roles.length > 0) translatedCell = cell;
+      cell = advanceCell(cell, gap, previous.end, index);
     }
     previous = lexeme;
 
     const isSignificant =
       roles.length > 0
         ? roles.some((role) => role !== 'filler')
-        : !isTranslation && /^[a-z]{2}/.test(foldedText.slice(start, end));
+        : cell !== translatedCell && /^[a-z]{2}/.test(foldedText.slice(start, end));
     if (!isSignificant && date === undefined && duration === undefined) continue;
     const precedingText = foldedText.slice(tokens[index - 1]?.end ?? 0, start);
     tokens.push({ start, end, roles, date, duration, index, cell, sentenceIndex, precedingText });

@@ -32,11 +32,11 @@ function detectIssueDate(
   docType: DocumentType | null,
 ): CalendarDate | null {
   const pastDates = analysis.dates.filter(({ date }) => date <= analysis.today);
-  const labeledDate = findLabeledDate(pastDates, ['issue', 'purchase']);
-  if (labeledDate !== null) return labeledDate;
-  return docType === 'receipt'
-    ? findUnlabeledDate(analysis)
-    : findLabeledDate(pastDates, ['start']);
+  return (
+    findLabeledDate(pastDates, ['issue', 'purchase']) ??
+    (docType === 'receipt' ? findUnlabeledDate(analysis) : null) ??
+    findLabeledDate(pastDates, ['start'])
+  );
 }
 
 /** Reads a document's details from its OCR text, in time that is linear in the text's length. */

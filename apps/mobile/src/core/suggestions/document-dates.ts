@@ -35,7 +35,8 @@ export function analyzeDates(
   verifiedDates: ReadonlySet<CalendarDate>,
   { today, dateOrder }: DateContext,
 ): DateAnalysis {
-  const foldedText = foldText(text);
+  // Folding would lose the difference between "G", a misread 6, and "g", a misread 9.
+  const foldedText = foldText(text.replace(/(?<=\d)G\b/g, '6').replace(/(?<=\d)g\b/g, '9'));
   const tokens = tokenizeText(foldedText, today);
   const fieldsByDate = assignDateFields(tokens);
   const { orders, isAmbiguous } = rankDateOrders({ foldedText, tokens, verifiedDates }, dateOrder);

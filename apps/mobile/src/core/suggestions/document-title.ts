@@ -1,6 +1,7 @@
 import type { DocumentType } from '../documents/document';
 import { listHeadings } from './document-type';
-import { listLabeledValues, splitCells } from './labeled-values';
+import { splitCells } from './fold-text';
+import { listLabeledValues } from './labeled-values';
 import type { MachineReadableZone } from './machine-readable-zone';
 
 /** The parts of a title such as "Tenancy agreement – Harbour Lettings". */

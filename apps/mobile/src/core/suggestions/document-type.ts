@@ -1,6 +1,5 @@
 import type { DocumentType } from '../documents/document';
-import { foldText } from './fold-text';
-import { splitCells } from './labeled-values';
+import { foldText, splitCells } from './fold-text';
 import { createPhraseMatcher } from './phrase-matcher';
 import { DOCUMENT_NAMES, TYPICAL_WORDS } from './vocabulary/document-words';
 

@@ -15,13 +15,17 @@ const MAX_VALIDITY_TOKEN_DISTANCE = 2;
 /** The distance from "14 days" to "delivery" in "14 days from the date of delivery". */
 const MAX_START_EVENT_TOKEN_DISTANCE = 2;
 
+function isInOtherColumn(first: Token, second: Token): boolean {
+  return getLineDistance(first, second) === 0 && first.cell !== second.cell;
+}
+
 /** Returns the leading `candidates` that are in the sentence of `duration`, up to a date. */
 function takeClause(candidates: readonly Token[], duration: Token): Token[] {
   const endIndex = candidates.findIndex(
     (token) =>
       token.sentenceIndex !== duration.sentenceIndex ||
       getLineDistance(token, duration) > 1 ||
-      token.date !== undefined,
+      (token.date !== undefined && !isInOtherColumn(token, duration)),
   );
   return candidates.slice(0, endIndex === -1 ? undefined : endIndex);
 }
@@ -37,7 +41,7 @@ function resolveKind(tokens: readonly Token[], duration: Token): Deadline['kind'
   const isUnrelated = [...tokensBefore, ...tokensAfter.slice(0, 1)].some(
     (token) => token.cell === duration.cell && hasRole(token, 'unrelated'),
   );
-  if (isUnrelated) return null;
+  if (isUnrelated || hasRole(tokensBefore[0], 'delivery')) return null;
 
   const getDistance = (token: Token): number => Math.abs(token.index - duration.index);
   const [topic] = [...tokensBefore, ...tokensAfter]

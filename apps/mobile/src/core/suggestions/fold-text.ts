@@ -33,3 +33,8 @@ export function splitList(list: string): string[] {
     .split(',')
     .map((entry) => entry.trim());
 }
+
+/** Splits a line at its column gaps. */
+export function splitCells(line: string): string[] {
+  return line.split(/\t| {2,}/);
+}

@@ -1,4 +1,4 @@
-import { foldText } from './fold-text';
+import { foldText, splitCells } from './fold-text';
 import { createPhraseMatcher } from './phrase-matcher';
 import { FIELD_LABELS } from './vocabulary/document-words';
 
@@ -8,7 +8,7 @@ type FieldLabelRole = keyof typeof FIELD_LABELS;
 interface LabeledValue {
   readonly roles: readonly FieldLabelRole[];
   readonly isAtCellStart: boolean;
-  /** Whether "No.", "#" or a translation follows the label. */
+  /** Whether "No." or "#" follows the label. */
   readonly hasNumberSign: boolean;
   /** The rest of the label's cell, or the next cell if the label ends its own. */
   readonly textBeside: string;
@@ -16,10 +16,6 @@ interface LabeledValue {
 }
 
 const matchFieldLabels = createPhraseMatcher([FIELD_LABELS]);
-
-export function splitCells(line: string): string[] {
-  return line.split(/\t| {2,}/);
-}
 
 /** Returns every field label in `lines`, in reading order. */
 export function listLabeledValues(lines: readonly string[]): LabeledValue[] {

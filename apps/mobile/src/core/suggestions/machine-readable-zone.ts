@@ -20,7 +20,7 @@ const MAX_LINE_LENGTH = 100;
 /** OCR can read the edge of the card as characters before the line. */
 const MAX_LEADING_NOISE_LENGTH = 2;
 /** Birth date, check digit, sex, expiry date and check digit are adjacent in every format. */
-const DATE_FIELDS_PATTERN = /(?=([\dOQDILZSGB][\dOQDILZSGB<]{6}[MFX<][\dOQDILZSGB]{7}))/g;
+const DATE_FIELDS_PATTERN = /(?=([\dOQDILZSGB][\dOQDILZSGB<]{6}[MFXK<][\dOQDILZSGB]{7}))/g;
 
 function cleanLine(line = ''): string {
   return line

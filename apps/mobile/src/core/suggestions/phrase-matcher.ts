@@ -8,8 +8,8 @@ export interface Phrase<Role extends string> extends TextSpan {
   readonly roles: readonly Role[];
 }
 
-/** A line break, a column gap or the punctuation after a label. */
-const PHRASE_BOUNDARY = /[\n\t:,;]|.{3}/;
+/** A line break without a hyphen, a column gap or the punctuation after a label. */
+const PHRASE_BOUNDARY = /(?<!-)\n|[\t:,;]|.{3}/;
 
 /**
  * Returns a function that splits folded text into phrases, taking the longest match at each word.

@@ -22,6 +22,14 @@ const DIGITS_BY_LETTER: Readonly<Record<string, string>> = {
   s: '5',
   b: '8',
 };
+const MISREADING_PATTERNS: Readonly<Record<string, string>> = {
+  i: '[il1]',
+  o: '[o0]',
+  s: '[s5]',
+  v: '[vy]',
+  b: '[b8]',
+  m: '(?:m|rn)',
+};
 const MONTHS_BY_NAME = new Map(
   MONTH_NAMES.flatMap((names, index) =>
     splitList(names).map((name) => [mergeConfusableLetters(name), index + 1] as const),
@@ -31,13 +39,14 @@ const MONTHS_BY_NAME = new Map(
 // Every quantifier is bounded, so matching takes linear time.
 const DIGIT = '[\\doil|zsb]';
 const TWO_DIGITS = `(\\d\\d|[0-3oil|z]${DIGIT})`;
-const NUMBER = `(\\d\\d|(?!i[sl] )[0-3oil|z]${DIGIT}|\\d)`;
+/** "Is" and "il" are words, not 15 and 11. After a label, "1 4" is a 14 that OCR has split. */
+const NUMBER = `(\\d\\d|(?!i[sl] )[0-3oil|z]${DIGIT}|(?<=[a-z:] )[0-3] \\d|\\d)`;
 const DAY = `${NUMBER}(?:st|nd|rd|th|er|\\.?°)?`;
 const LONG_YEAR = `((?:[1il]9|[2z][0o])${DIGIT}{2})`;
 const SHORT_YEAR = `(\\d${DIGIT}|${DIGIT}\\d)(?![:%])`;
 const MONTH_NAME = [...MONTHS_BY_NAME.keys()]
   .join('|')
-  .replace(/[iosvb]/g, (letter) => `[${{ i: 'il1', o: 'o0', s: 's5', v: 'vy', b: 'b8' }[letter]}]`);
+  .replace(/[a-z]/g, (letter) => MISREADING_PATTERNS[letter] ?? letter);
 const MONTH = `(${MONTH_NAME})`;
 /** Passports print the month in two languages: "BEA/MAY", "AUG /AOÛT", "10月/OCT". */
 const BILINGUAL_MONTH = `(?:(?: \\d\\d? ?)?[^\\s/\\d]{1,9} ?/ ?)?${MONTH}(?:\\.? ?/ ?[^\\s/\\d]{2,9}| (?:${MONTH_NAME})){0,2}`;
@@ -58,7 +67,7 @@ const DATE_FORMATS = [
   { fields: 'aby', source: `${NUMBER} ?/ ?${NUMBER} ?/ ?${SHORT_YEAR}(?!/\\d)` },
   { fields: 'aby', source: `(?<!\\d\\.)${NUMBER}\\. ?${NUMBER}\\. ?${SHORT_YEAR}(?!\\.\\d)` },
   { fields: 'aby', source: `(?<!\\d-)${NUMBER}-${NUMBER}-${SHORT_YEAR}(?!-\\d)` },
-  { fields: 'mdy', source: `${MONTH}${WRAPPING_GAP}${DAY}[-/.,\\s]{1,3}${LONG_YEAR}` },
+  { fields: 'mdy', source: `${MONTH}(?![a-z])${WRAPPING_GAP}${DAY}[-/.,\\s]{1,3}${LONG_YEAR}` },
   { fields: 'dmy', source: `${DAY}${WRAPPING_GAP}${BILINGUAL_MONTH}${WRAPPING_GAP}${LONG_YEAR}` },
   { fields: 'dmy', source: `${DAY}${GAP}${BILINGUAL_MONTH}${GAP}'?${SHORT_YEAR}` },
   { fields: 'ymd', source: `${LONG_YEAR}[-/. ]?${BILINGUAL_MONTH}[-/. ]?${NUMBER}` },
@@ -66,6 +75,12 @@ const DATE_FORMATS = [
   {
     fields: 'ymd',
     source: `(?<!\\d[-/.])${LONG_YEAR}[-/. ]{1,3}${TWO_DIGITS}[-/. ]{1,3}${TWO_DIGITS}`,
+  },
+  { fields: 'aby', source: '(?<!\\d )([0-3]\\d) ([01]\\d) (\\d\\d)(?![ :]\\d)' },
+  // The start of a range that shares the end's year, as in "1 Jan - 31 Dec 2027", has no reading.
+  {
+    fields: '',
+    source: `(?:(?:${MONTH_NAME}) \\d\\d?|\\d\\d? (?:${MONTH_NAME})|\\d\\d?(?=-))(?= ?- ?${MASK_CHARACTER})`,
   },
   { fields: 'ymd', source: '(20\\d\\d)(0[1-9]|1[0-2])([0-3]\\d)' },
   { fields: 'my', source: `${NO_DAY_BEFORE}${MONTH}${WRAPPING_GAP}${LONG_YEAR}` },
@@ -97,7 +112,7 @@ export function parseDateFields(
   if (yearText.length === 2) {
     year += 2000 + year > Number(today.slice(0, 4)) + MAX_YEARS_AHEAD ? 1900 : 2000;
   }
-  const monthName = mergeConfusableLetters(monthText).replace('8', 'b');
+  const monthName = mergeConfusableLetters(monthText).replace('8', 'b').replace('rn', 'm');
   const month = MONTHS_BY_NAME.get(monthName) ?? parseDigits(monthText);
   const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
   const day = dayText === undefined ? lastDay : parseDigits(dayText);

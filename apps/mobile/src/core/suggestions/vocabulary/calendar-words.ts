@@ -16,7 +16,7 @@ export const MONTH_NAMES: readonly string[] = [
 ];
 
 export const NUMBER_WORDS: Readonly<Record<number, string>> = {
-  1: 'one, ein, eine, einem, einen, eines, un, une, uno, una, um, uma, een',
+  1: 'one, for a, ein, eine, einem, einen, eines, un, une, uno, una, um, uma, een',
   2: 'two, zwei, deux, dos, due, dois, duas, twee',
   3: 'three, drei, trois, tres, tre, drie',
   4: 'four, vier, quatre, cuatro, quattro, quatro',

@@ -3,13 +3,13 @@ import type { Vocabulary } from '../phrase-matcher';
 export type DateWordRole =
   /** Labels an expiry date by itself. */
   | 'expiry'
-  /** Has other meanings, so it labels an expiry date only directly before one. */
+  /** Has other meanings, so it counts only before a month, or as the whole label of a date. */
   | 'ambiguousExpiry'
   /** Labels the last day for a return by itself. */
   | 'returnDeadline'
   /** Labels the end of whatever precedes it: "valid until", "returns until", "closed until". */
   | 'end'
-  /** Labels a deadline only after a `return` word. */
+  /** Labels a deadline only after a `return`word. */
   | 'due'
   /** Joins the two dates of a range. */
   | 'connector'
@@ -23,8 +23,11 @@ export type DateWordRole =
   | 'subject'
   | 'warranty'
   | 'return'
-  /** Shows that the next date or duration is not a deadline. */
+  /** Labels a date that is not a deadline, beside it or above it. */
+  | 'otherDate'
+  /** Cancels the label before it, and shows that a date or duration after it is not a deadline. */
   | 'unrelated'
+
   /** Adds no distance between a label and its value. */
   | 'filler';
 
@@ -35,61 +38,72 @@ export const ENGLISH_DATE_WORDS: Vocabulary<DateWordRole> = {
     void after, invalid after, use by, used by, use before, not use after, discard after,
     best before, best by, bbe, redeem by, redeemed by, redeem before, enter before, enter by,
     not arrive after, renewal date, renewal due, for renewal, next renewal, renews, renew on,
-    renew by, renew before, renewed by, renewed before, last day of cover, last day of coverage`,
-  ambiguousExpiry: 'renewal, bb',
+    renew by, renew before, renewed by, renewed before, last day of cover, last day of coverage,
+    last date to arrive, stay until, must leave, terminates, terminate on, termination date,
+    4b exp`,
+  ambiguousExpiry: 'renewal, bb, end date',
   returnDeadline: `return by, return deadline, returns deadline, last day to return,
     last day for return, last day for returns, last return date, last day to exchange`,
   end: `until, till, til, through, thru, to, up to, up to and including, end, ends, ending,
-    terminates, terminate, termination, ceases, closes, lapses`,
+    end date, ceases, closes, lapses`,
   due: 'by, before, no later than',
   connector: 'and',
   start: `from, start, starts, starting, begins, beginning, commences, commencing, commencement,
     inception, effective, eff, since, not valid before, not valid until`,
-  issue: 'issue, issued, iss, date of issue, issue date, dated, date of grant, granted',
+  issue: 'issue, issued, iss, date of issue, issue date, date of grant, granted, 4a iss',
   purchase: `purchase, purchased, bought, sold, date of sale, sale date, order date, ordered,
     order placed, invoice date, receipt date, transaction date`,
   delivery: 'delivery, delivered, installed, installation',
-  validity: 'valid, term, in force, redeemable, good for',
-  subject: `policy, insurance, insured, cover, covered, coverage, effective, lease, tenancy, contract,
-    agreement, membership, subscription, permit, licence, license, visa, certificate, certification,
-    registration, voucher, coupon, gift card, pass, season ticket, plan, admit, admitted,
-    leave to remain, leave to enter, good`,
+  validity: 'valid, term, in force, in effect, redeemable, good for, covered for',
+  subject: `policy, insurance, insured, cover, covered, coverage, effective, lease, tenancy,
+    contract, agreement, membership, subscription, permit, licence, license, visa, certificate,
+    certification, registration, voucher, coupon, gift card, pass, season ticket, plan, admit,
+    admitted, permitted, leave to remain, leave to enter, good`,
   warranty: 'warranty, warranted, warrants, guarantee, guaranteed, protection plan',
   return: `return, returns, returned, returnable, return policy, returns policy, refund, refunds,
-    refund policy, exchange, exchanges, exchanged, exchange policy, money back,
+    refundable, refund policy, exchange, exchanges, exchanged, exchange policy, money back,
     money back guarantee`,
-  unrelated: `birth, born, dob, age, aged, under 18, under 19, under 21, appointment, visit, meeting,
-    depart, departs, departure, arrival, flight, seat, check in, check out, travel dates, pay,
-    payable, payment, instalment, due, billing, statement, printed, revised, manufactured, mfg, mfd,
-    expected, closed, open, processed, credited, take, takes, allow, register, claim, claims, extend,
-    notice, must be valid, none, n/a, never, no expiry, no expiration, not expire, never expires,
-    indefinite, unlimited, lifetime, cancelled, revoked`,
+  otherDate: 'birth, born, dob, printed, revised, manufactured, mfg, mfd, departure, arrival',
+  unrelated: `stay, signed, age, aged, under 18, under 19, under 21, appointment, visit, meeting,
+    depart, departs, flight, seat, check in, check out, travel dates, pay, payable, payment,
+    instalment, due, billing, statement, expected, closed, open, processed, credited, take, takes,
+    allow, register, claim, claims, extend, notice, reminder, sent, must be valid, no expiry,
+    no expiration, not expire, never expires, none, n/a, not applicable, never, indefinite,
+    unlimited, lifetime, permanent, cancelled, canceled, revoked, further notice`,
   filler: `date, of, the, on, at, is, in, for, this, your, will, be, or, and, am, pm, hrs, hours,
     noon, midnight, standard time, local time, dd, mm, yy, yyyy, month, year, monday, tuesday,
-    wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri, sat, sun,
-    place of birth, place of issue, issued by, proof of purchase`,
+    wednesday, thursday, friday, saturday, sunday, mon, tue, wed, thu, fri, sat, sun, shall,
+    place of birth, place of issue, issued by, proof of purchase, boarding pass,
+    cancellation policy, privacy policy, by visa, visa debit`,
 };
 
 /** The field numbers of a driving licence in the European format. */
-const LICENCE_FIELD_NUMBERS: Vocabulary<DateWordRole> = { issue: '4a', subject: '4a', end: '4b' };
+const LICENCE_FIELD_NUMBERS: Vocabulary<DateWordRole> = {
+  issue: '4a',
+  subject: '4a',
+  end: '4b',
+  ambiguousExpiry: '4b',
+};
 
 const GERMAN_DATE_WORDS: Vocabulary<DateWordRole> = {
-  expiry: `gültig bis, ablauf, ablaufdatum, verfall, verfallsdatum, verfalldatum, verfällt, läuft ab,
-    läuft am, gültigkeit, gültigkeitsdauer, gültigkeitsende, versicherungsende, versicherungsablauf,
-    vertragsende, vertragsablauf, laufzeitende, mietende, garantieende, mhd`,
+  expiry: `gültig bis, ablauf, ablaufdatum, verfall, verfallsdatum, verfalldatum, verfällt,
+    läuft ab, läuft am, gültigkeit, gültigkeitsdauer, gültigkeitsende, versicherungsende,
+    versicherungsablauf, vertragsende, vertragsablauf, laufzeitende, mietende, garantieende, mhd`,
+  ambiguousExpiry: 'enddatum',
   end: 'bis, ende, endet, enddatum',
   start: 'ab, vom, beginn, beginnt, versicherungsbeginn, vertragsbeginn, mietbeginn',
   issue: 'ausgestellt, ausstellungsdatum, ausstellung',
   purchase: 'kauf, kaufdatum, gekauft, rechnungsdatum, bestelldatum, belegdatum',
   delivery: 'lieferung, lieferdatum, geliefert',
   validity: `gültig, gueltig, gilt, einlösbar, haltbar, verwendbar, verw, verbrauchen, befristet,
-    laufzeit, vertragslaufzeit`,
+    laufzeit, vertragslaufzeit, giiltig`,
   subject: `versicherung, versicherungsschutz, versicherungsdauer, versicherungszeitraum, vertrag,
     mietvertrag, mietverhältnis, mitgliedschaft, gutschein, führerschein`,
   warranty: 'garantie, garantiezeit, herstellergarantie, gewährleistung',
   return: 'rückgabe, rückgaberecht, rückgabefrist, umtausch, umtauschrecht, widerrufsrecht',
-  unrelated: `geburtstag, geburtsdatum, geboren, termin, zahlbar, zahlung, fällig, geschlossen,
-    kündigung, kündigungsfrist, unbefristet`,
+  otherDate: 'geburtstag, geburtsdatum, geboren',
+  unrelated: `termin, zahlbar, zahlung, fällig, geschlossen, kündigung, kündigungsfrist,
+    unbefristet, auf widerruf`,
   filler: 'datum, zum, den, der, des, die, das, ist, von, uhr, einschließlich',
 };
 
@@ -107,13 +121,14 @@ const FRENCH_DATE_WORDS: Vocabulary<DateWordRole> = {
   subject: 'assurance, couverture, contrat, bail, abonnement, adhésion, permis',
   warranty: 'garantie, garanti',
   return: 'retour, retours, échange, échanges, remboursement, remboursé',
-  unrelated: 'naissance, né le, née le, rendez-vous, paiement, payer, fermé, préavis, illimitée',
+  otherDate: 'naissance, né le, née le',
+  unrelated: 'rendez-vous, paiement, payer, fermé, préavis, illimitée',
   filler: 'le, la, de, est, en',
 };
 
 const SPANISH_DATE_WORDS: Vocabulary<DateWordRole> = {
-  expiry: `válido hasta, caducidad, caduca, vencimiento, vence, venc, vto, expiración, expira, validez,
-    vigencia, consumir antes, preferentemente antes, fecha de renovación`,
+  expiry: `válido hasta, caducidad, caduca, vencimiento, vence, venc, vto, expiración, expira,
+    validez, vigencia, consumir antes, preferentemente antes, fecha de renovación`,
   ambiguousExpiry: 'cad',
   returnDeadline: 'fecha límite de devolución',
   end: 'hasta, al, fin, finaliza, finalización, termina',
@@ -127,8 +142,8 @@ const SPANISH_DATE_WORDS: Vocabulary<DateWordRole> = {
   subject: 'póliza, seguro, cobertura, contrato, permiso, licencia',
   warranty: 'garantía',
   return: 'devolución, devoluciones, devolver, cambios',
-  unrelated:
-    'nacimiento, cita, pago, pagar, cerrado, permanente, indefinida, no caduca, sin caducidad',
+  unrelated: 'nacimiento, cita, pago, pagar, cerrado, no caduca, sin caducidad',
+  noValue: 'permanente, indefinida',
   filler: 'fecha, el, del, las, día, horas',
 };
 
@@ -137,6 +152,7 @@ const ITALIAN_DATE_WORDS: Vocabulary<DateWordRole> = {
     'scadenza, scade, scad, validità, consumarsi entro, preferibilmente entro, utilizzare entro',
   end: "fino, sino, al, all', data di fine, termine",
   due: 'entro',
+  connector: 'alle',
   start: 'dal, decorrenza, inizio',
   issue: 'rilascio, rilasciato, rilasciata, emissione',
   purchase: 'acquisto, acquistato',
@@ -145,8 +161,9 @@ const ITALIAN_DATE_WORDS: Vocabulary<DateWordRole> = {
   subject: 'polizza, assicurazione, copertura, contratto, abbonamento, permesso, patente',
   warranty: 'garanzia',
   return: 'reso, resi, restituzione, recesso, rimborso, cambio merce',
-  unrelated: 'nascita, nato, nata, appuntamento, pagamento, pagare, chiuso, illimitata',
-  filler: 'data, di, il, ore, alle, dalle',
+  otherDate: 'nascita, nato, nata',
+  unrelated: 'appuntamento, pagamento, pagare, chiuso, illimitata',
+  filler: 'data, di, il, ore, dalle',
 };
 
 const PORTUGUESE_DATE_WORDS: Vocabulary<DateWordRole> = {
@@ -156,12 +173,14 @@ const PORTUGUESE_DATE_WORDS: Vocabulary<DateWordRole> = {
   issue: 'emissão, expedição',
   subject: 'apólice, carta de condução',
   return: 'devolução, devoluções, troca, trocas',
-  unrelated: 'nascimento, consulta, fechado, vitalício, indeterminada',
+  otherDate: 'nascimento',
+  unrelated: 'consulta, fechado, vitalício, indeterminada',
   filler: 'do, da, em',
 };
 
 const DUTCH_DATE_WORDS: Vocabulary<DateWordRole> = {
   expiry: 'geldig tot, vervaldatum, vervalt, verloopt, verloopdatum, afloopdatum, geldigheid, tht',
+  ambiguousExpiry: 'einddatum',
   end: 'tot, t/m, tot en met, einddatum, eindigt',
   due: 'voor, uiterlijk',
   start: 'van, vanaf, ingangsdatum, begindatum, startdatum',
@@ -173,7 +192,8 @@ const DUTCH_DATE_WORDS: Vocabulary<DateWordRole> = {
     rijbewijs, ingangsdatum`,
   warranty: 'garantietermijn, fabrieksgarantie',
   return: 'retourneren, ruilen, bedenktijd',
-  unrelated: 'geboortedatum, afspraak, betalen, betaling, gesloten, opzegtermijn, onbepaalde',
+  otherDate: 'geboortedatum',
+  unrelated: 'afspraak, betalen, betaling, gesloten, opzegtermijn, onbepaalde, onbeperkt',
   filler: 'op, het',
 };
 
