@@ -115,12 +115,18 @@ export function resizeImage(scope: SkiaScope, image: SkImage, size: Size): SkIma
   return drawImage(scope, size, (canvas) => drawScaledImage(canvas, image, size));
 }
 
-export function rotateImage(scope: SkiaScope, image: SkImage, rotation: Rotation): SkImage {
-  if (rotation === 0) return image;
-  const rotatedSize = rotateSize(getImageSize(image), rotation);
+/** Returns what `drawContent` draws on a white surface of `size`, rotated by `rotation`. */
+export function drawRotatedImage(
+  scope: SkiaScope,
+  size: Size,
+  rotation: Rotation,
+  drawContent: (canvas: SkCanvas) => void,
+): SkImage {
+  const rotatedSize = rotateSize(size, rotation);
   return drawImage(scope, rotatedSize, (canvas) => {
     canvas.translate(rotatedSize.width / 2, rotatedSize.height / 2);
     canvas.rotate(rotation, 0, 0);
-    canvas.drawImage(image, -image.width() / 2, -image.height() / 2);
+    canvas.translate(-size.width / 2, -size.height / 2);
+    drawContent(canvas);
   });
 }

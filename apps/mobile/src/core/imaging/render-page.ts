@@ -1,19 +1,23 @@
 import type { SkImage } from '@shopify/react-native-skia';
 
-import { areEditsEqual, type PageEdits } from '../documents/page';
-import { FULL_FRAME_CORNERS } from '../geometry/shapes';
+import { areEditsEqual, type PageEdits, type PageFilter, type Rotation } from '../documents/page';
+import { getRectifiedSize } from '../geometry/page-size';
+import { FULL_FRAME_CORNERS, type Quadrilateral } from '../geometry/shapes';
 import type { Skia } from '../ports/skia';
-import { applyFilter } from './filters';
+import { createFilterPaint } from './filters';
 import { fitSize } from './image-size';
 import {
   decodeImage,
+  drawRotatedImage,
   encodeJpeg,
   getImageSize,
+  readRgbaPixels,
   resizeImage,
-  rotateImage,
   type EncodedImage,
 } from './images';
-import { correctPerspective } from './perspective';
+import { estimateLighting, LIGHTING_LONG_EDGE_PX, type Lighting } from './lighting';
+import { splitChannels } from './plane';
+import { createPerspectiveShader, createShaderPaint } from './shaders';
 import { runWithSkia, type SkiaScope } from './skia-scope';
 
 export const MAX_PAGE_LONG_EDGE_PX = 3000;
@@ -27,26 +31,62 @@ export const IDENTITY_EDITS: PageEdits = {
   filter: 'original',
 };
 
-function applyEdits(
-  scope: SkiaScope,
-  sourceBytes: Uint8Array,
-  edits: PageEdits,
-  maxLongEdgePx: number,
-): SkImage {
+type DrawPage = (filter: PageFilter, rotation: Rotation, maxLongEdgePx: number) => SkImage;
+
+/** Decodes the source once, and estimates its lighting at most once, for any number of drawings. */
+function preparePage(scope: SkiaScope, sourceBytes: Uint8Array, corners: Quadrilateral): DrawPage {
   const source = decodeImage(scope, sourceBytes);
-  const page = correctPerspective(scope, source, edits.corners, maxLongEdgePx);
-  return rotateImage(scope, applyFilter(scope, page, edits.filter), edits.rotation);
+  const fullSize = getRectifiedSize(corners, getImageSize(source));
+  let lighting: Lighting | undefined;
+
+  function measureLighting(): Lighting {
+    const image = drawPage('original', 0, LIGHTING_LONG_EDGE_PX);
+    return estimateLighting(splitChannels(readRgbaPixels(image), getImageSize(image)));
+  }
+
+  function drawPage(filter: PageFilter, rotation: Rotation, maxLongEdgePx: number): SkImage {
+    const size = fitSize(fullSize, maxLongEdgePx);
+    const shader = createPerspectiveShader(scope, source, corners, size);
+    const paint =
+      filter === 'original'
+        ? createShaderPaint(scope, shader)
+        : createFilterPaint(scope, { shader, size }, filter, (lighting ??= measureLighting()));
+    return drawRotatedImage(scope, size, rotation, (canvas) => canvas.drawPaint(paint));
+  }
+
+  return drawPage;
 }
 
 export function renderPageImage(
   skia: Skia,
   sourceBytes: Uint8Array,
-  edits: PageEdits,
+  { corners, filter, rotation }: PageEdits,
   maxLongEdgePx = MAX_PAGE_LONG_EDGE_PX,
 ): EncodedImage {
-  return runWithSkia(skia, (scope) =>
-    encodeJpeg(applyEdits(scope, sourceBytes, edits, maxLongEdgePx)),
-  );
+  return runWithSkia(skia, (scope) => {
+    const drawPage = preparePage(scope, sourceBytes, corners);
+    return encodeJpeg(drawPage(filter, rotation, maxLongEdgePx));
+  });
+}
+
+/** Renders the cropped, unrotated page with each filter. */
+export function renderFilterVariants(
+  skia: Skia,
+  sourceBytes: Uint8Array,
+  corners: Quadrilateral,
+  maxLongEdgePx: number,
+): Record<PageFilter, EncodedImage> {
+  return runWithSkia(skia, (scope) => {
+    const drawPage = preparePage(scope, sourceBytes, corners);
+    const renderVariant = (filter: PageFilter): EncodedImage =>
+      encodeJpeg(drawPage(filter, 0, maxLongEdgePx));
+    return {
+      original: renderVariant('original'),
+      enhanced: renderVariant('enhanced'),
+      grayscale: renderVariant('grayscale'),
+      blackAndWhite: renderVariant('blackAndWhite'),
+    };
+  });
 }
 
 /** Renders the two images that the vault stores beside a page's source JPEG. */
@@ -55,15 +95,17 @@ export function renderPage(
   sourceBytes: Uint8Array,
   edits: PageEdits,
 ): { image: EncodedImage; thumbnail: EncodedImage } {
+  const { corners, filter, rotation } = edits;
+  // Encoding an unchanged source again would only lose quality.
+  const isUnchanged = areEditsEqual(edits, IDENTITY_EDITS);
   return runWithSkia(skia, (scope) => {
-    const page = applyEdits(scope, sourceBytes, edits, MAX_PAGE_LONG_EDGE_PX);
+    const page = isUnchanged
+      ? decodeImage(scope, sourceBytes)
+      : preparePage(scope, sourceBytes, corners)(filter, rotation, MAX_PAGE_LONG_EDGE_PX);
     const size = getImageSize(page);
     const thumbnail = resizeImage(scope, page, fitSize(size, THUMBNAIL_LONG_EDGE_PX));
     return {
-      // Encoding an unchanged source again would only lose quality.
-      image: areEditsEqual(edits, IDENTITY_EDITS)
-        ? { ...size, bytes: sourceBytes }
-        : encodeJpeg(page),
+      image: isUnchanged ? { ...size, bytes: sourceBytes } : encodeJpeg(page),
       thumbnail: encodeJpeg(thumbnail, THUMBNAIL_QUALITY),
     };
   });

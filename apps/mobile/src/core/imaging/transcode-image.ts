@@ -3,10 +3,10 @@ import type { Skia } from '../ports/skia';
 import { fitSize } from './image-size';
 import {
   decodeImage,
+  drawRotatedImage,
+  drawScaledImage,
   encodeJpeg,
   getImageSize,
-  resizeImage,
-  rotateImage,
   type EncodedImage,
 } from './images';
 import { runWithSkia } from './skia-scope';
@@ -27,7 +27,10 @@ export function transcodeImage(
 ): EncodedImage {
   return runWithSkia(skia, (scope) => {
     const image = decodeImage(scope, bytes);
-    const resizedImage = resizeImage(scope, image, fitSize(getImageSize(image), maxLongEdgePx));
-    return encodeJpeg(rotateImage(scope, resizedImage, rotation), quality);
+    const size = fitSize(getImageSize(image), maxLongEdgePx);
+    return encodeJpeg(
+      drawRotatedImage(scope, size, rotation, (canvas) => drawScaledImage(canvas, image, size)),
+      quality,
+    );
   });
 }

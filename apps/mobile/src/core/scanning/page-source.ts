@@ -1,6 +1,7 @@
 import { addRotations, type Page, type Rotation } from '../documents/page';
 import type { Quadrilateral, Size } from '../geometry/shapes';
-import { decodeImage, getImageSize } from '../imaging/images';
+import { readImageSize } from '../imaging/image-header';
+import { decodeImage, ImageDecodeError } from '../imaging/images';
 import { renderPageImage } from '../imaging/render-page';
 import { runWithSkia } from '../imaging/skia-scope';
 import { transcodeImage } from '../imaging/transcode-image';
@@ -13,8 +14,9 @@ function readSource(vault: Vault, page: Page): Promise<Uint8Array> {
 
 export async function readSourceSize(vault: Vault, page: Page): Promise<Size> {
   const sourceBytes = await readSource(vault, page);
-  // Skia reads only the header until the image is drawn.
-  return runWithSkia(vault.ports.skia, (scope) => getImageSize(decodeImage(scope, sourceBytes)));
+  const size = readImageSize(sourceBytes);
+  if (size === null) throw new ImageDecodeError(sourceBytes.length);
+  return size;
 }
 
 /** Returns the document's corners in fractions of the page's source image, or `null` if none is found. */

@@ -1,0 +1,73 @@
+import { closePlane } from './morphology';
+import { classifyMaterial, type PageMaterial } from './page-material';
+import {
+  averageCells,
+  computeLuma,
+  createPlane,
+  expandCells,
+  getPercentile,
+  mapChannels,
+  mapPlane,
+  type Plane,
+  type Rgb,
+} from './plane';
+import { findPrintedAreas, inpaintPlane } from './printed-areas';
+
+/** The long edge of the image that `estimateLighting` expects. */
+export const LIGHTING_LONG_EDGE_PX = 320;
+/** Half the width of the widest stroke that counts as text. */
+export const TEXT_RADIUS_PX = 3;
+const CELL_SIZE_PX = 4;
+const MAX_DARK_CARD_GAIN = 1.3;
+/** The share of a tinted background's median hue that is attributed to the lamp. */
+const TINT_CAST_SHARE = 0.6;
+
+export interface Lighting {
+  readonly material: PageMaterial;
+  /** The color that white has in the photo, at each position of the page. */
+  readonly illumination: Rgb<Plane>;
+  /** The page's luma divided by the illumination's, of 255. */
+  readonly reflectance: Plane;
+}
+
+/** A dark card shows no white to measure, so only its exposure is corrected. */
+function createUniformIllumination(luma: Plane): Rgb<Plane> {
+  const plane = createPlane(luma, Math.max(getPercentile(luma.values, 0.999), 255 / MAX_DARK_CARD_GAIN));
+  return [plane, plane, plane];
+}
+
+/** Takes the brightness of a tinted background as lighting, and only part of its overall hue. */
+function excludeTint(background: Rgb<Plane>): Rgb<Plane> {
+  const medians = mapChannels(background, (channel) => getPercentile(channel.values, 0.5));
+  const cast = mapChannels(medians, (median) => (median / Math.max(...medians)) ** TINT_CAST_SHARE);
+  const [red, green, blue] = background;
+  const brightness = mapPlane(red, (value, index) =>
+    Math.max(value / cast[0], green.values[index]! / cast[1], blue.values[index]! / cast[2]),
+  );
+  return mapChannels(cast, (gain) => mapPlane(brightness, (value) => gain * value));
+}
+
+function estimateIllumination(page: Rgb<Plane>, luma: Plane): Omit<Lighting, 'reflectance'> {
+  const background = mapChannels(page, (channel) => closePlane(channel, TEXT_RADIUS_PX));
+  const cells = mapChannels(background, (channel) => averageCells(channel, CELL_SIZE_PX));
+  const cellMask = findPrintedAreas(cells);
+  const material = classifyMaterial(luma, cells, cellMask);
+  if (material === 'darkCard') return { material, illumination: createUniformIllumination(luma) };
+
+  const mask = expandCells(cellMask, CELL_SIZE_PX, luma).values;
+  const blankPage = mapChannels(background, (channel, channelIndex) => {
+    const inpaintedCells = inpaintPlane(cells[channelIndex], cellMask);
+    const inpainted = expandCells(inpaintedCells, CELL_SIZE_PX, luma).values;
+    return mapPlane(channel, (value, index) => (mask[index] === 1 ? inpainted[index]! : value));
+  });
+  return { material, illumination: material === 'paper' ? blankPage : excludeTint(blankPage) };
+}
+
+/** Separates a reduced, cropped photo of a page into its lighting and what is printed on it. */
+export function estimateLighting(page: Rgb<Plane>): Lighting {
+  const luma = computeLuma(page);
+  const { material, illumination } = estimateIllumination(page, luma);
+  const whiteLuma = computeLuma(illumination).values;
+  const reflectance = mapPlane(luma, (value, index) => (255 * value) / whiteLuma[index]!);
+  return { material, illumination, reflectance };
+}
