@@ -46,12 +46,17 @@ interface FilterParameters {
  * The threshold falls in shaded areas and near dark strokes, which keeps their text legible, and stays
  * high near faint print.
  */
-function getThresholdParameters({ illumination, reflectance }: Lighting, size: Size): FilterParameters {
+function getThresholdParameters(
+  { illumination, reflectance }: Lighting,
+  size: Size,
+): FilterParameters {
   const strokeLevels = erodePlane(reflectance, TEXT_RADIUS_PX).values;
   const { values: thresholdLevels } = mapPlane(
     closePlane(reflectance, TEXT_RADIUS_PX),
     (areaLevel, index) =>
-      255 - AREA_ADAPTATION * (255 - areaLevel) - STROKE_ADAPTATION * (areaLevel - strokeLevels[index]!),
+      255 -
+      AREA_ADAPTATION * (255 - areaLevel) -
+      STROKE_ADAPTATION * (areaLevel - strokeLevels[index]!),
   );
   const rampScale = Math.max(1, SHARP_THRESHOLD_LONG_EDGE_PX / getLongEdge(size));
   return {
@@ -108,7 +113,17 @@ export function createFilterPaint(
   const invertedDivisor = createInvertedImage(scope, parameters.divisor);
   const scaleX = page.size.width / invertedDivisor.width();
   const scaleY = page.size.height / invertedDivisor.height();
-  const divisorShader = createImageShader(scope, invertedDivisor, [scaleX, 0, 0, 0, scaleY, 0, 0, 0, 1]);
+  const divisorShader = createImageShader(scope, invertedDivisor, [
+    scaleX,
+    0,
+    0,
+    0,
+    scaleY,
+    0,
+    0,
+    0,
+    1,
+  ]);
   // Color dodge computes destination / (1 - source).
   const quotient = skia.Shader.MakeBlend(BLEND_MODE_COLOR_DODGE, page.shader, divisorShader);
   const paint = createShaderPaint(scope, scope.track(quotient));

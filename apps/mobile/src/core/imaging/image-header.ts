@@ -80,7 +80,7 @@ function readHeicSize(bytes: Uint8Array, view: DataView): Size | null {
   const metaEnd = Math.min(bytes.length, metaOffset + view.getUint32(metaOffset));
   const extentType = stringToUint8Array('ispe');
   let largestSize = { width: 0, height: 0 };
-  for (let offset = metaOffset; ; ) {
+  for (let offset = metaOffset; ;) {
     const distance = indexOfBytes(bytes.subarray(offset, metaEnd), extentType);
     if (distance === -1) return largestSize;
     offset += distance + extentType.length;
@@ -89,7 +89,12 @@ function readHeicSize(bytes: Uint8Array, view: DataView): Size | null {
   }
 }
 
-const SIZE_READERS = { jpeg: readJpegSize, png: readPngSize, webp: readWebpSize, heic: readHeicSize };
+const SIZE_READERS = {
+  jpeg: readJpegSize,
+  png: readPngSize,
+  webp: readWebpSize,
+  heic: readHeicSize,
+};
 
 /**
  * Returns the stored size, before any EXIF orientation, without decoding. Returns `null` for a malformed

@@ -32,7 +32,10 @@ export interface Lighting {
 
 /** A dark card shows no white to measure, so only its exposure is corrected. */
 function createUniformIllumination(luma: Plane): Rgb<Plane> {
-  const plane = createPlane(luma, Math.max(getPercentile(luma.values, 0.999), 255 / MAX_DARK_CARD_GAIN));
+  const plane = createPlane(
+    luma,
+    Math.max(getPercentile(luma.values, 0.999), 255 / MAX_DARK_CARD_GAIN),
+  );
   return [plane, plane, plane];
 }
 

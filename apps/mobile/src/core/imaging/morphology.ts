@@ -16,7 +16,11 @@ function filterRows({ values, width, height }: Plane, radiusPx: number, mask: nu
     const rowEnd = rowStart + width - 1;
     let maxValue = -1;
     let maxIndex = -Infinity;
-    for (let center = rowStart, outputIndex = y; center <= rowEnd; center++, outputIndex += height) {
+    for (
+      let center = rowStart, outputIndex = y;
+      center <= rowEnd;
+      center++, outputIndex += height
+    ) {
       const lastIndex = center + radiusPx < rowEnd ? center + radiusPx : rowEnd;
       let index = lastIndex;
       // The window is scanned again only when its maximum has left it.

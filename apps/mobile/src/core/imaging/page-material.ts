@@ -40,7 +40,8 @@ function getMedianSaturation(cells: Rgb<Plane>): number {
 function getChromaDeviation(cells: Rgb<Plane>, printMask: Plane): number {
   const indicesByBand = Array.from({ length: 256 / LUMA_BAND_WIDTH }, (): number[] => []);
   computeLuma(cells).values.forEach((luma, index) => {
-    if (printMask.values[index] === 0) indicesByBand[Math.floor(luma / LUMA_BAND_WIDTH)]!.push(index);
+    if (printMask.values[index] === 0)
+      indicesByBand[Math.floor(luma / LUMA_BAND_WIDTH)]!.push(index);
   });
   let deviationSum = 0;
   for (const channel of computeChromaticity(cells)) {
@@ -64,7 +65,11 @@ function hasCardLayout({ width, height, values }: Plane): boolean {
 }
 
 /** `backgroundCells` is the page without its text, and `printMask` marks its printed areas. */
-export function classifyMaterial(luma: Plane, backgroundCells: Rgb<Plane>, printMask: Plane): PageMaterial {
+export function classifyMaterial(
+  luma: Plane,
+  backgroundCells: Rgb<Plane>,
+  printMask: Plane,
+): PageMaterial {
   const isDark = getPercentile(luma.values, 0.5) < MAX_DARK_CARD_LUMA && hasLightPrint(luma);
   if (isDark || getMedianSaturation(backgroundCells) > MAX_CAST_SATURATION) return 'darkCard';
   const isTinted = getChromaDeviation(backgroundCells, printMask) > MAX_PAPER_CHROMA_DEVIATION;

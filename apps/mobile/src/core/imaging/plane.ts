@@ -29,7 +29,8 @@ export function splitChannels(rgbaPixels: Uint8Array, size: Size): Rgb<Plane> {
   return mapChannels([0, 1, 2], (offset) => {
     const plane = createPlane(size);
     const { values } = plane;
-    for (let index = 0; index < values.length; index++) values[index] = rgbaPixels[4 * index + offset]!;
+    for (let index = 0; index < values.length; index++)
+      values[index] = rgbaPixels[4 * index + offset]!;
     return plane;
   });
 }
@@ -56,7 +57,10 @@ export function getPercentile(values: Uint8ClampedArray, fraction: number): numb
 
 /** Returns the mean of each square of `cellSizePx`. Cells at the right and bottom can be smaller. */
 export function averageCells({ values, width, height }: Plane, cellSizePx: number): Plane {
-  const cells = createPlane({ width: Math.ceil(width / cellSizePx), height: Math.ceil(height / cellSizePx) });
+  const cells = createPlane({
+    width: Math.ceil(width / cellSizePx),
+    height: Math.ceil(height / cellSizePx),
+  });
   return mapPlane(cells, (_value, cellIndex) => {
     const left = (cellIndex % cells.width) * cellSizePx;
     const top = Math.floor(cellIndex / cells.width) * cellSizePx;

@@ -19,7 +19,10 @@ const OVER_RELAXATION_FACTOR = 1.8;
 export function computeChromaticity(channels: Rgb<Plane>): Rgb<Plane> {
   const [red, green, blue] = mapChannels(channels, (channel) => channel.values);
   return mapChannels(channels, (channel) =>
-    mapPlane(channel, (value, index) => (255 * value) / (red[index]! + green[index]! + blue[index]!)),
+    mapPlane(
+      channel,
+      (value, index) => (255 * value) / (red[index]! + green[index]! + blue[index]!),
+    ),
   );
 }
 

@@ -17,10 +17,20 @@ import type { SkiaScope } from './skia-scope';
 /** Below this scale bilinear sampling skips pixels, and Skia uses no mipmaps under a perspective. */
 const MIN_BILINEAR_SCALE = 0.5;
 
-export function createImageShader(scope: SkiaScope, image: SkImage, transform: Homography): SkShader {
+export function createImageShader(
+  scope: SkiaScope,
+  image: SkImage,
+  transform: Homography,
+): SkShader {
   const matrix = scope.track(scope.skia.Matrix(transform));
   return scope.track(
-    image.makeShaderOptions(TILE_MODE_CLAMP, TILE_MODE_CLAMP, FILTER_MODE_LINEAR, MIPMAP_MODE_NONE, matrix),
+    image.makeShaderOptions(
+      TILE_MODE_CLAMP,
+      TILE_MODE_CLAMP,
+      FILTER_MODE_LINEAR,
+      MIPMAP_MODE_NONE,
+      matrix,
+    ),
   );
 }
 

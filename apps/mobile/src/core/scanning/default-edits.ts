@@ -25,12 +25,17 @@ export function detectCrop(scope: SkiaScope, image: SkImage): Quadrilateral | nu
 }
 
 /** A photo of a page is cropped and enhanced. A PDF page, a flatbed scan or a screenshot stays as it is. */
-export function chooseDefaultEdits(skia: Skia, sourceBytes: Uint8Array, origin: ImageOrigin): PageEdits {
+export function chooseDefaultEdits(
+  skia: Skia,
+  sourceBytes: Uint8Array,
+  origin: ImageOrigin,
+): PageEdits {
   if (origin === 'pdf') return IDENTITY_EDITS;
   return runWithSkia(skia, (scope) => {
     const image = decodeImage(scope, sourceBytes);
     const corners = detectCrop(scope, image);
-    const isPhoto = origin === 'camera' || (corners !== null && !isScanOrScreenshot(scope, image, corners));
+    const isPhoto =
+      origin === 'camera' || (corners !== null && !isScanOrScreenshot(scope, image, corners));
     if (!isPhoto) return IDENTITY_EDITS;
     return { corners: corners ?? FULL_FRAME_CORNERS, rotation: 0, filter: 'enhanced' };
   });

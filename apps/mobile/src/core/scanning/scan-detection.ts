@@ -5,7 +5,13 @@ import type { Quadrilateral } from '../geometry/shapes';
 import { fitSize } from '../imaging/image-size';
 import { getImageSize, readRgbaPixels, resizeImage } from '../imaging/images';
 import { closePlane } from '../imaging/morphology';
-import { computeLuma, createPlane, getPercentile, splitChannels, type Plane } from '../imaging/plane';
+import {
+  computeLuma,
+  createPlane,
+  getPercentile,
+  splitChannels,
+  type Plane,
+} from '../imaging/plane';
 import type { SkiaScope } from '../imaging/skia-scope';
 import { insetCorners } from './inset-corners';
 
@@ -15,9 +21,9 @@ const TEXT_RADIUS_PX = 2;
 const OUTLINE_MARGIN_FRACTION = 0.02;
 const FLAT_LEVEL_COUNT = 3;
 /** Lens falloff and noise spread even a plain table over many levels. */
-const MIN_FLAT_FRACTION = 0.6;
+const MIN_FLAT_FRACTION = 0.42;
 const MIN_PAPER_LUMA_RATIO = 0.93;
-const MIN_PAPER_FRACTION = 0.7;
+const MIN_PAPER_FRACTION = 0.45;
 const MAX_INK_LUMA_RATIO = 0.85;
 const MIN_INK_FRACTION = 0.004;
 
@@ -29,7 +35,9 @@ function fillQuadrilateral(plane: Plane, corners: Quadrilateral): Uint8ClampedAr
     const crossings = pixelCorners.flatMap((start, index) => {
       const end = getCorner(pixelCorners, index + 1);
       const fraction = (y + 0.5 - start.y) / (end.y - start.y);
-      return fraction >= 0 && fraction <= 1 ? Math.round(start.x + fraction * (end.x - start.x)) : [];
+      return fraction >= 0 && fraction <= 1
+        ? Math.round(start.x + fraction * (end.x - start.x))
+        : [];
     });
     const row = values.subarray(y * width, (y + 1) * width);
     row.fill(1, Math.max(0, Math.min(...crossings)), Math.max(0, ...crossings));
@@ -49,7 +57,11 @@ function getFlatFraction(values: Uint8ClampedArray): number {
  * Returns whether the detected `corners` outline a box within a flatbed scan or a screenshot, and not a
  * page on a table. The box's surroundings are then digitally flat, or are more paper with text on it.
  */
-export function isScanOrScreenshot(scope: SkiaScope, image: SkImage, corners: Quadrilateral): boolean {
+export function isScanOrScreenshot(
+  scope: SkiaScope,
+  image: SkImage,
+  corners: Quadrilateral,
+): boolean {
   const size = fitSize(getImageSize(image), ANALYSIS_LONG_EDGE_PX);
   const luma = computeLuma(splitChannels(readRgbaPixels(resizeImage(scope, image, size)), size));
   const background = closePlane(luma, TEXT_RADIUS_PX).values;
@@ -59,7 +71,10 @@ export function isScanOrScreenshot(scope: SkiaScope, image: SkImage, corners: Qu
   const outsideLuma = luma.values.filter(isOutside);
   if (outsideLuma.length === 0 || getFlatFraction(outsideLuma) > MIN_FLAT_FRACTION) return true;
 
-  const boxLevel = getPercentile(background.filter((value, index) => !isOutside(value, index)), 0.5);
+  const boxLevel = getPercentile(
+    background.filter((value, index) => !isOutside(value, index)),
+    0.5,
+  );
   let paperCount = 0;
   let inkCount = 0;
   background.filter(isOutside).forEach((level, index) => {
@@ -67,7 +82,6 @@ export function isScanOrScreenshot(scope: SkiaScope, image: SkImage, corners: Qu
     paperCount++;
     if (outsideLuma[index]! < MAX_INK_LUMA_RATIO * level) inkCount++;
   });
-  (globalThis as any).dbg=[getFlatFraction(outsideLuma),paperCount/outsideLuma.length,inkCount/outsideLuma.length].map(v=>v.toFixed(3)).join(' ');
   return (
     paperCount > MIN_PAPER_FRACTION * outsideLuma.length &&
     inkCount > MIN_INK_FRACTION * outsideLuma.length
