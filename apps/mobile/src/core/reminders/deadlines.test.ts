@@ -1,0 +1,115 @@
+import { beforeEach, expect, test } from 'vitest';
+
+import { expectAtomicOperation } from '../../../test/expect-atomic-operation';
+import { addTestDocument } from '../../../test/test-documents';
+import { createTestPorts } from '../../../test/test-ports';
+import { createTestVault } from '../../../test/test-vault';
+import { trashDocuments } from '../library/trash';
+import type { Vault } from '../vault/vault';
+import {
+  dismissDeadline,
+  getNextAnniversary,
+  listDeadlines,
+  listExpiringDeadlines,
+  renewDeadline,
+} from './deadlines';
+import { listReminders, saveReminder } from './reminder-repository';
+
+const TODAY = '2027-01-10';
+
+let testVault: Vault;
+
+beforeEach(async () => {
+  testVault = await createTestVault(await createTestPorts());
+});
+
+function listAllDeadlines(vault = testVault) {
+  return listDeadlines(vault.database, { offset: 0, limit: 30 });
+}
+
+async function addOverdueDeadline(vault = testVault) {
+  const documentId = await addTestDocument(vault, { expiryDate: '2027-01-03' });
+  await saveReminder(vault, {
+    documentId,
+    kind: 'renewal',
+    targetDate: '2027-01-03',
+    leadDays: [7],
+  });
+  return (await listAllDeadlines(vault))[0]!;
+}
+
+test('lists overdue dates and those within 30 days as expiring', async () => {
+  for (const expiryDate of ['2027-02-10', '2027-02-09', '2020-01-01'])
+    await addTestDocument(testVault, { expiryDate });
+
+  expect(await listExpiringDeadlines(testVault.database, TODAY, 10)).toMatchObject([
+    { date: '2020-01-01' },
+    { date: '2027-02-09' },
+  ]);
+});
+
+test('merges an expiry date with the reminder that follows it', async () => {
+  await addOverdueDeadline();
+
+  expect(await listAllDeadlines()).toMatchObject([{ kind: 'expiry' }]);
+});
+
+test('lists a reminder with its own date separately', async () => {
+  const documentId = await addTestDocument(testVault, { expiryDate: '2029-01-01' });
+  await saveReminder(testVault, {
+    documentId,
+    kind: 'return',
+    targetDate: '2027-01-15',
+    leadDays: [1],
+  });
+
+  expect(await listAllDeadlines()).toMatchObject([{ kind: 'return' }, { kind: 'expiry' }]);
+});
+
+test('omits documents in Trash', async () => {
+  const { document } = await addOverdueDeadline();
+
+  await trashDocuments(testVault, [document.id]);
+
+  expect(await listAllDeadlines()).toEqual([]);
+});
+
+test('moves the reminders with a renewed expiry date', async () => {
+  const deadline = await addOverdueDeadline();
+
+  await renewDeadline(testVault, deadline, '2028-01-03');
+
+  expect(await listReminders(testVault.database, deadline.document.id)).toMatchObject([
+    { targetDate: '2028-01-03' },
+  ]);
+});
+
+test('omits a dismissed deadline', async () => {
+  await dismissDeadline(testVault, await addOverdueDeadline());
+
+  expect(await listAllDeadlines()).toEqual([]);
+});
+
+test('lists the deadline again after the dismissal is undone', async () => {
+  const deadline = await addOverdueDeadline();
+  const undoDismissal = await dismissDeadline(testVault, deadline);
+
+  await undoDismissal();
+
+  expect(await listAllDeadlines()).toEqual([deadline]);
+});
+
+test('renews atomically', async () => {
+  await expectAtomicOperation({
+    prepareVault: addOverdueDeadline,
+    runOperation: (vault, deadline) => renewDeadline(vault, deadline, '2028-01-03'),
+  });
+});
+
+test('dismisses atomically', async () => {
+  await expectAtomicOperation({ prepareVault: addOverdueDeadline, runOperation: dismissDeadline });
+});
+
+test('returns the first anniversary after today', () => {
+  expect(getNextAnniversary('2024-02-29', TODAY)).toBe('2027-02-28');
+});
