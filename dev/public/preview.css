@@ -143,3 +143,9 @@ body {
     background: light-dark(#dedad2, #242220);
   }
 }
+
+/* Stays legible on light screens and on the camera, which is always dark. */
+.status-bar.indicators {
+  color: #fff;
+  mix-blend-mode: difference;
+}

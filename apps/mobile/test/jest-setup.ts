@@ -1,6 +1,7 @@
 import { TextDecoder } from 'node:util';
 
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 
 import { deleteTemporaryDirectories } from './node/temporary-directory';
 
@@ -21,6 +22,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 // Expo installs a decoder for UTF-8 only, and CanvasKit also needs UTF-16.
 Object.assign(globalThis, { TextDecoder });
+
+// react-query notifies components from a timer, outside the tests' own act() scopes.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 configure({ asyncUtilTimeout: 15_000 });
 

@@ -5,21 +5,25 @@ import { useWindowDimensions } from 'react-native';
 import { getPhoneInsets } from '../stand-ins/browser-safe-area-provider';
 import { usePolling } from './use-polling';
 
-export function StatusBar({
-  clock,
-  onPress,
-}: {
+interface StatusBarProps {
   readonly clock: Clock;
   readonly onPress: () => void;
-}): ReactNode {
+}
+
+export function StatusBar({ clock, onPress }: StatusBarProps): ReactNode {
   usePolling();
+  const height = getPhoneInsets(useWindowDimensions().width).top;
   return (
-    <div className="status-bar" style={{ height: getPhoneInsets(useWindowDimensions().width).top }}>
-      <time>
-        {new Date(clock.getEpochMs()).toLocaleTimeString('en-GB', { timeStyle: 'short' })}
-      </time>
-      <button type="button" aria-label="Preview controls" onClick={onPress} />
-      <span className="battery" />
-    </div>
+    <>
+      <div className="status-bar indicators" style={{ height }}>
+        <time>
+          {new Date(clock.getEpochMs()).toLocaleTimeString('en-GB', { timeStyle: 'short' })}
+        </time>
+        <span className="battery" />
+      </div>
+      <div className="status-bar" style={{ height }}>
+        <button type="button" aria-label="Preview controls" onClick={onPress} />
+      </div>
+    </>
   );
 }

@@ -1,8 +1,10 @@
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import type { Pagination } from '../core/vault/sql';
 import type { Vault } from '../core/vault/vault';
@@ -25,10 +27,15 @@ export function usePaginatedVaultQuery<Row>(
     select: (data) => data.pages.flatMap((rows) => rows),
     placeholderData: keepPreviousData,
   });
-  return {
-    query,
-    loadNextPage() {
-      if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();
-    },
-  };
+  // A list reports its end only once, so the request stays open until a fetch has delivered the rows.
+  const serializedKey = hashKey(queryKey);
+  const [request, setRequest] = useState({ serializedKey, rowCount: 0 });
+  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
+  const rowCount = query.data?.length ?? 0;
+  const isPageMissing = request.serializedKey === serializedKey && request.rowCount > rowCount;
+  useEffect(() => {
+    if (isPageMissing && hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [isPageMissing, hasNextPage, isFetching, isError, fetchNextPage]);
+
+  return { query, loadNextPage: () => setRequest({ serializedKey, rowCount: rowCount + 1 }) };
 }
