@@ -19,6 +19,7 @@ import { transferBlobs, type TransferOptions } from './transfer';
 
 /** A backup file or the cloud backup. Nothing in it is authenticated yet. */
 export interface BackupSource {
+  readonly kind: 'file' | 'cloud';
   readonly envelope: Envelope;
   readObject(hash: string, signal?: AbortSignal): Promise<Uint8Array>;
   /** Records, in a vault restored from this source, that the source holds its current state. */

@@ -1,7 +1,7 @@
 import { readSetting } from '../vault/settings';
-import type { SqlReader } from '../vault/sql';
+import type { Vault } from '../vault/vault';
 import { countChangesSince } from './change-log';
-import type { AccountSession } from './cloud/account-session';
+import { readAccountSession } from './cloud/account-session';
 import { readCloudStatus } from './cloud/cloud-status';
 import { LAST_FILE_BACKUP_SETTING } from './file/file-backup-record';
 
@@ -11,14 +11,12 @@ export type BackupSummary =
   | { readonly status: 'backedUp' | 'fileSaved'; readonly createdAt: number }
   | { readonly status: 'outdated'; readonly createdAt: number; readonly changeCount: number };
 
-/** Describes the most complete backup. Without a `session` the cloud cannot be checked, and is ignored. */
-export async function readBackupSummary(
-  reader: SqlReader,
-  session: AccountSession | null,
-): Promise<BackupSummary> {
-  const cloud = session === null ? null : await readCloudStatus(reader, session);
+/** Describes the most complete backup. While signed out the cloud cannot be checked, and is ignored. */
+export async function readBackupSummary({ database, ports }: Vault): Promise<BackupSummary> {
+  const session = await readAccountSession(ports.secureStore);
+  const cloud = session === null ? null : await readCloudStatus(database, session);
   if (cloud?.hasConflict) return { status: 'conflict' };
-  const file = await readSetting(reader, LAST_FILE_BACKUP_SETTING);
+  const file = await readSetting(database, LAST_FILE_BACKUP_SETTING);
 
   const backups: { status: 'backedUp' | 'fileSaved'; createdAt: number; changeCount: number }[] =
     [];
@@ -30,7 +28,7 @@ export async function readBackupSummary(
     });
   }
   if (file !== null) {
-    const changeCount = await countChangesSince(reader, file.revision);
+    const changeCount = await countChangesSince(database, file.revision);
     backups.push({ status: 'fileSaved', createdAt: file.createdAt, changeCount });
   }
   const [backup] = backups.sort((first, second) => first.changeCount - second.changeCount);

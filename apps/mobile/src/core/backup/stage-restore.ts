@@ -1,4 +1,10 @@
-import { findStagedDirectory, stageVaultDirectory } from '../access/vault-directories';
+import pLimit from 'p-limit';
+
+import {
+  deleteStagedDirectories,
+  findStagedDirectory,
+  stageVaultDirectory,
+} from '../access/vault-directories';
 import { generateId } from '../crypto/random';
 import { setPageText } from '../documents/page-repository';
 import { readOcrResult } from '../ocr/ocr-blob';
@@ -18,6 +24,9 @@ import type { TransferOptions } from './transfer';
 
 /** Bounds the text that one transaction indexes. */
 const DOCUMENTS_PER_TRANSACTION = 100;
+
+/** An aborted restore may still be writing to the staged directory when the next operation begins. */
+const runExclusively = pLimit(1);
 
 async function deleteDatabase(fileStore: FileStore, directoryName: string): Promise<void> {
   await fileStore.deletePath(`${getDatabasePath(directoryName)}-journal`);
@@ -70,15 +79,10 @@ async function insertSnapshot(
   );
 }
 
-/**
- * Builds a complete, verified and closed vault from `backup` in a staged directory, and returns the
- * credentials to activate it with. The active vault is untouched. A repeated call reads only the
- * objects that the interrupted one did not store.
- */
-export async function stageRestore(
+async function buildStagedVault(
   ports: Ports,
   backup: OpenedBackup,
-  options: TransferOptions = {},
+  options: TransferOptions,
 ): Promise<VaultCredentials> {
   const directoryName = (await findStagedDirectory(ports)) ?? generateId(ports.crypto);
   await stageVaultDirectory(ports, directoryName);
@@ -97,4 +101,22 @@ export async function stageRestore(
     await vault.close();
   }
   return credentials;
+}
+
+/**
+ * Builds a complete, verified and closed vault from `backup` in a staged directory, and returns the
+ * credentials to activate it with. The active vault is untouched. A repeated call reads only the
+ * objects that the interrupted one did not store.
+ */
+export function stageRestore(
+  ports: Ports,
+  backup: OpenedBackup,
+  options: TransferOptions = {},
+): Promise<VaultCredentials> {
+  return runExclusively(() => buildStagedVault(ports, backup, options));
+}
+
+/** Deletes a cancelled restore's files. Never rejects: the next restore reuses or deletes any that remain. */
+export function discardStagedRestore(ports: Ports): Promise<void> {
+  return runExclusively(() => deleteStagedDirectories(ports)).catch(() => undefined);
 }

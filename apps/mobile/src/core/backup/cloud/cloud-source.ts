@@ -17,7 +17,7 @@ export class NoCloudBackupError extends Error {
   }
 }
 
-export interface CloudSource extends BackupSource {
+interface CloudSource extends BackupSource {
   readonly manifestHash: string;
 }
 
@@ -31,6 +31,7 @@ export async function openCloudSource(
   if (envelopeBytes === null) throw new NoCloudBackupError();
   const manifestHash = await computeSha256(ports.crypto, envelopeBytes);
   return {
+    kind: 'cloud',
     manifestHash,
     envelope: parseEnvelope(envelopeBytes),
     async readObject(hash, readSignal) {

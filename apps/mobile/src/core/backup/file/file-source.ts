@@ -53,6 +53,7 @@ export async function openFileSource(file: ReadableFile): Promise<BackupSource> 
   const envelope = parseEnvelope(await file.readBytes(0, getEnvelopeByteCount(prefix)));
   const rangesByHash = await locateObjects(file, envelope);
   return {
+    kind: 'file',
     envelope,
     async readObject(hash) {
       const range = rangesByHash.get(hash);

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { BackButton, NavigationBar } from '../../ui/navigation-bar';
+import { Screen, ScrollContent } from '../../ui/screen';
+import { ScreenTitle } from '../../ui/screen-title';
+import { RouteBackButton } from '../route-back-button';
+
+export interface BackupHeading {
+  readonly title: string;
+  readonly subtitle: string;
+  /** Replaces the back button's default action, which pops the route. */
+  readonly onBack?: () => void;
+}
+
+interface BackupLayoutProps {
+  readonly heading: BackupHeading;
+  readonly footer?: ReactNode;
+  readonly children: ReactNode;
+}
+
+/** The frame of every backup and restore step. */
+export function BackupLayout({ heading, footer, children }: BackupLayoutProps): ReactNode {
+  const { title, subtitle, onBack } = heading;
+  const backButton = onBack === undefined ? <RouteBackButton /> : <BackButton onPress={onBack} />;
+  return (
+    <Screen header={<NavigationBar leading={backButton} />} footer={footer}>
+      <ScrollContent>
+        <ScreenTitle title={title} subtitle={subtitle} />
+        {children}
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { DataLoss } from '../../core/backup/snapshot-comparison';
+import { ListCard } from '../../ui/card';
+import { ConfirmationSheet } from '../../ui/confirmation-sheet';
+import { IconTile } from '../../ui/icon-tile';
+import { ListRow } from '../../ui/list-row';
+import { spacing } from '../../ui/theme';
+
+interface DataLossSheetProps {
+  readonly isOpen: boolean;
+  /** The copy that is about to be replaced. */
+  readonly side: 'local' | 'remote';
+  readonly loss: DataLoss;
+  readonly onConfirm: () => void;
+  readonly onClose: () => void;
+}
+
+/** Says how much a replacement drops, and offers to save a backup file first. */
+export function DataLossSheet({
+  isOpen,
+  side,
+  loss,
+  onConfirm,
+  onClose,
+}: DataLossSheetProps): ReactNode {
+  const { t } = useTranslation('backup', { keyPrefix: 'loss' });
+  const navigation = useNavigation();
+  const sentences = [
+    loss.documentCount > 0 && t(`${side}.documents`, { count: loss.documentCount }),
+    loss.editCount > 0 && t(`${side}.edits`, { count: loss.editCount }),
+    t('irreversible'),
+  ];
+  return (
+    <ConfirmationSheet
+      isOpen={isOpen}
+      title={t(`${side}.title`)}
+      message={sentences.filter(Boolean).join(' ')}
+      confirmLabel={t(`${side}.confirm`)}
+      onConfirm={onConfirm}
+      onClose={onClose}
+    >
+      <ListCard style={styles.card}>
+        <ListRow
+          leading={<IconTile icon="download-outline" />}
+          title={t('saveFileFirst')}
+          subtitle={t('saveFileFirstSummary')}
+          hasChevron
+          onPress={() => {
+            onClose();
+            navigation.navigate('SaveBackupFile');
+          }}
+        />
+      </ListCard>
+    </ConfirmationSheet>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginHorizontal: spacing.xs } });
