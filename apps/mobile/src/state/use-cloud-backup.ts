@@ -5,6 +5,7 @@ import { readCloudStatus, type CloudStatus } from '../core/backup/cloud/cloud-st
 import { getSyncJob } from '../core/backup/cloud/sync-job';
 import type { SyncState } from '../core/backup/cloud/sync-store';
 import { hasErrorCode } from '../core/ports/backup-api';
+import type { Vault } from '../core/vault/vault';
 import { useVaultQuery } from './use-vault-query';
 import { useVault } from './vault-context';
 

@@ -1,4 +1,4 @@
-import { parseEnvelope, type ObjectRole } from '@paperlatch/backup-protocol';
+import { parseEnvelope, type Credentials, type ObjectRole } from '@paperlatch/backup-protocol';
 
 import { BackupApiError } from '../../src/core/ports/backup-api';
 
@@ -15,6 +15,10 @@ export interface FakeBackupAccount {
 interface HashedBytes {
   readonly hash: string;
   readonly bytes: Uint8Array;
+}
+
+export function createFakeBackupAccount(id: string, credentials: Credentials): FakeBackupAccount {
+  return { ...credentials, id, tokens: new Set(), objects: new Map(), manifest: null };
 }
 
 /** Sums the sizes of `hashes`, by default of every object. */

@@ -11,6 +11,7 @@ import {
 import type { Crypto } from '../../src/core/ports/crypto';
 import {
   countObjectBytes,
+  createFakeBackupAccount,
   isObjectReferenced,
   replaceManifest,
   storeObject,
@@ -119,13 +120,7 @@ export function createFakeBackupService(): FakeBackupService {
       registerAccount: (credentials) =>
         sendRequest('registerAccount', () => {
           if (fake.accounts.has(credentials.email)) throw new BackupApiError('emailTaken');
-          const account: FakeBackupAccount = {
-            ...credentials,
-            id: generateId(crypto),
-            tokens: new Set(),
-            objects: new Map(),
-            manifest: null,
-          };
+          const account = createFakeBackupAccount(generateId(crypto), credentials);
           fake.accounts.set(account.email, account);
           return issueToken(account);
         }),

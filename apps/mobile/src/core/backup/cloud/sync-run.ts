@@ -23,7 +23,18 @@ export function clearBackupRequest(vault: Vault, session: AccountSession): Promi
 async function refreshAccount({ vault, store, session, signal }: RunContext): Promise<void> {
   const account = await createRetryingApi(vault.ports, session, signal).getAccount();
   await recordRemoteManifest(vault, session, account.manifestHash);
-  store.setState({ account, error: null });
+  // A successful read disproves only the errors that a read can have. Others stay until the next backup.
+  const { error } = store.getState();
+  const isResolved = hasErrorCode(
+    error,
+    'unreachable',
+    'serverError',
+    'forbidden',
+    'notFound',
+    'unexpectedResponse',
+    'rateLimited',
+  );
+  store.setState({ account, error: isResolved ? null : error });
 }
 
 async function runBackup({ vault, store, session, signal }: RunContext): Promise<void> {

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+
+import { createKeySlot } from '../src/core/access/key-slot';
+import { openBackup, type BackupSource } from '../src/core/backup/backup-reader';
+import { writeAccountSession, type AccountSession } from '../src/core/backup/cloud/account-session';
+import { openCloudSource } from '../src/core/backup/cloud/cloud-source';
+import { updateCloudState } from '../src/core/backup/cloud/cloud-state';
+import { stageRestore } from '../src/core/backup/stage-restore';
+import type { Ports } from '../src/core/ports/platform';
+import { openVault } from '../src/core/vault/open-vault';
+import type { Vault } from '../src/core/vault/vault';
+import { createFakeBackupService, type FakeBackupService } from './fakes/fake-backup-service';
+import { addTestDocument } from './test-documents';
+import { createTestPorts, type TestPorts } from './test-ports';
+import { createTestVault } from './test-vault';
+
+export const TEST_PASSPHRASE = 'correct horse battery';
+
+const TEST_CREDENTIALS = { email: 'owner@example.com', loginSecret: 'a'.repeat(64) };
+/** The lowest count that a reader accepts. It keeps key derivation out of the tests' duration. */
+const TEST_ITERATION_COUNT = 1000;
+
+export interface CloudDevice {
+  readonly ports: TestPorts;
+  readonly vault: Vault;
+  readonly session: AccountSession;
+}
+
+/** Signs the vault's device in to the fake server's one account, and sets `TEST_PASSPHRASE`. */
+export async function linkTestAccount(ports: TestPorts, vault: Vault): Promise<AccountSession> {
+  const { accounts, defaultServerUrl: serverUrl } = ports.backupService;
+  const api = ports.backupService.createApi(serverUrl);
+  const response = await api[accounts.size === 0 ? 'registerAccount' : 'logIn'](TEST_CREDENTIALS);
+  const session = { ...response, serverUrl, email: TEST_CREDENTIALS.email };
+  const vaultKey = vault.getVaultKey();
+  const passphraseSlot = await createKeySlot(
+    ports.crypto,
+    vaultKey,
+    TEST_PASSPHRASE,
+    TEST_ITERATION_COUNT,
+  );
+  await writeAccountSession(ports.secureStore, session);
+  await updateCloudState(vault, session, () => ({ passphraseSlot }));
+  return session;
+}
+
+/** Creates a signed-in device with one document per title, and no backup yet. */
+export async function createCloudDevice(
+  titles: readonly string[],
+  backupService = createFakeBackupService(),
+): Promise<CloudDevice & { documentIds: string[] }> {
+  const ports = { ...(await createTestPorts()), backupService };
+  const vault = await createTestVault(ports);
+  const documentIds: string[] = [];
+  for (const title of titles) documentIds.push(await addTestDocument(vault, { title }));
+  return { ports, vault, documentIds, session: await linkTestAccount(ports, vault) };
+}
+
+/** Stages `source` with `TEST_PASSPHRASE`, and opens the staged vault. */
+export async function restoreVault(ports: Ports, source: BackupSource): Promise<Vault> {
+  const backup = await openBackup(ports.crypto, source, TEST_PASSPHRASE);
+  return openVault(ports, await stageRestore(ports, backup));
+}
+
+/** Restores the cloud backup of `device`'s account on a new device. */
+export async function restoreOnNewDevice(device: CloudDevice): Promise<CloudDevice> {
+  const { session } = device;
+  const ports = { ...(await createTestPorts()), backupService: device.ports.backupService };
+  await writeAccountSession(ports.secureStore, session);
+  return {
+    ports,
+    session,
+    vault: await restoreVault(ports, await openCloudSource(ports, session)),
+  };
+}
+
+export function listTitles(vault: Vault): Promise<string[]> {
+  return vault.database.queryValues(z.string(), 'SELECT title FROM documents ORDER BY title');
+}
+
+/** Returns an array that receives the name of each later request. */
+export function recordRequests(backupService: FakeBackupService): string[] {
+  const requestNames: string[] = [];
+  backupService.interceptRequest = (name, handleRequest) => {
+    requestNames.push(name);
+    return handleRequest();
+  };
+  return requestNames;
+}
