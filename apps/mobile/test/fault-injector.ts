@@ -13,7 +13,7 @@ export interface FaultInjector {
 }
 
 export function createFaultInjector(ports: Ports): FaultInjector {
-  const { fileStore, secureStore, database } = ports;
+  const { fileStore, temporaryFileStore, secureStore, database, notificationScheduler } = ports;
   let fault: { mode: FaultMode; writeIndex: number } | null = null;
   let writeCount = 0;
 
@@ -46,6 +46,14 @@ export function createFaultInjector(ports: Ports): FaultInjector {
         renameFile: (source, target) => runWrite(() => fileStore.renameFile(source, target)),
         deletePath: (path) => runWrite(() => fileStore.deletePath(path)),
         createDirectory: (path) => runWrite(() => fileStore.createDirectory(path)),
+      },
+      temporaryFileStore: {
+        ...temporaryFileStore,
+        deleteAllFiles: () => runWrite(() => temporaryFileStore.deleteAllFiles()),
+      },
+      notificationScheduler: {
+        ...notificationScheduler,
+        removeAllNotifications: () => runWrite(() => notificationScheduler.removeAllNotifications()),
       },
       secureStore: {
         ...secureStore,

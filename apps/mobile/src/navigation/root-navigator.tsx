@@ -18,6 +18,14 @@ interface UnlockedRootProps {
   readonly navigationStates: Map<string, NavigationState | undefined>;
 }
 
+/** A new container would apply a nested navigator's `screen` parameter again, over its stored state. */
+function removeNestedParams(state: NavigationState): NavigationState {
+  const routes = state.routes.map((route) =>
+    route.state === undefined ? route : { ...route, params: undefined },
+  );
+  return { ...state, routes };
+}
+
 function UnlockedRoot({ vault, navigationStates }: UnlockedRootProps): ReactNode {
   // The effects of the first screen run before this one, so its queries are queued first.
   useEffect(() => void startBackgroundJobs(vault), [vault]);
@@ -27,7 +35,7 @@ function UnlockedRoot({ vault, navigationStates }: UnlockedRootProps): ReactNode
         theme={useNavigationTheme()}
         documentTitle={DOCUMENT_TITLE_OPTIONS}
         initialState={navigationStates.get(vault.directoryName)}
-        onStateChange={(state) => navigationStates.set(vault.directoryName, state)}
+        onStateChange={(state) => navigationStates.set(vault.directoryName, state && removeNestedParams(state))}
       >
         <VaultNavigator />
         <NotificationCoordinator />

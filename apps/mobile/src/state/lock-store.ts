@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { writeEraseTombstone, type AutoLockDelaySeconds } from '../core/access/access-record';
+import { DEFAULT_ACCESS_SETTINGS, writeEraseTombstone, type AutoLockDelaySeconds } from '../core/access/access-record';
 import { activateVault, stageEmptyVault } from '../core/access/activate-vault';
 import {
   enableBiometricUnlock,
@@ -81,7 +81,9 @@ export async function launchApp(ports: Ports): Promise<void> {
     await pendingClose;
     const state = await resolveLaunchState(ports);
     replacedDirectoryNames = state.status === 'locked' ? await listReplacedDirectories(ports) : [];
-    await loadSettings(ports);
+    // On iOS the record of an uninstalled app survives, and its settings must not apply.
+    if (state.status === 'setup') useSettingsStore.setState(DEFAULT_ACCESS_SETTINGS);
+    else await loadSettings(ports);
     dispatchEvent({ type: 'launchResolved', state });
   } catch {
     dispatchEvent({
