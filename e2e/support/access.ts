@@ -22,3 +22,13 @@ export async function completeSetup(page: Page, { hasBiometrics = false } = {}) 
   await page.getByRole('button', { name: 'Create my vault' }).click();
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
 }
+
+/** Enters a wrong PIN `attemptCount` times. Playwright waits while the pad is disabled between them. */
+export async function enterWrongPins(page: Page, attemptCount: number) {
+  for (let index = 0; index < attemptCount; index++) await enterPin(page, '9999');
+}
+
+/** `inactive` is the app switcher. */
+export function setAppState(page: Page, state: 'active' | 'inactive' | 'background') {
+  return page.evaluate((value) => window.preview.platform.appLifecycle.setState(value), state);
+}

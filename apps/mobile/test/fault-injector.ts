@@ -53,7 +53,8 @@ export function createFaultInjector(ports: Ports): FaultInjector {
       },
       notificationScheduler: {
         ...notificationScheduler,
-        removeAllNotifications: () => runWrite(() => notificationScheduler.removeAllNotifications()),
+        removeAllNotifications: () =>
+          runWrite(() => notificationScheduler.removeAllNotifications()),
       },
       secureStore: {
         ...secureStore,

@@ -26,7 +26,10 @@ export function requireUnlockedVault(): Vault {
 }
 
 export function listUnlockedTitles(): Promise<string[]> {
-  return requireUnlockedVault().database.queryValues(z.string(), 'SELECT title FROM documents ORDER BY row_id');
+  return requireUnlockedVault().database.queryValues(
+    z.string(),
+    'SELECT title FROM documents ORDER BY row_id',
+  );
 }
 
 /** Stages a closed vault with one document, as a restore does before it switches. */

@@ -35,7 +35,9 @@ function UnlockedRoot({ vault, navigationStates }: UnlockedRootProps): ReactNode
         theme={useNavigationTheme()}
         documentTitle={DOCUMENT_TITLE_OPTIONS}
         initialState={navigationStates.get(vault.directoryName)}
-        onStateChange={(state) => navigationStates.set(vault.directoryName, state && removeNestedParams(state))}
+        onStateChange={(state) =>
+          navigationStates.set(vault.directoryName, state && removeNestedParams(state))
+        }
       >
         <VaultNavigator />
         <NotificationCoordinator />

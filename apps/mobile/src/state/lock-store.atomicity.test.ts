@@ -2,7 +2,13 @@ import { expect, test } from 'vitest';
 
 import { expectConsistentBlobs } from '../../test/expect-atomic-operation';
 import { createFaultInjector, FAULT_MODES, type FaultMode } from '../../test/fault-injector';
-import { completeSetup, listUnlockedTitles, requireUnlockedVault, restartApp, stageRestoredVault } from '../../test/lock-store-driver';
+import {
+  completeSetup,
+  listUnlockedTitles,
+  requireUnlockedVault,
+  restartApp,
+  stageRestoredVault,
+} from '../../test/lock-store-driver';
 import { createFastKdfPorts, TEST_PIN } from '../../test/test-access';
 import { addTestDocument } from '../../test/test-documents';
 import type { TestPorts } from '../../test/test-ports';
@@ -10,7 +16,13 @@ import { replacePin } from '../core/access/pin';
 import { deleteStagedDirectories } from '../core/access/vault-directories';
 import type { Ports } from '../core/ports/platform';
 import { VAULTS_DIRECTORY } from '../core/vault/vault-paths';
-import { eraseVault, lockVault, switchToRestoredVault, unlockWithPin, useLockStore } from './lock-store';
+import {
+  eraseVault,
+  lockVault,
+  switchToRestoredVault,
+  unlockWithPin,
+  useLockStore,
+} from './lock-store';
 
 const NEW_PIN = '567890';
 const EMPTY_DEVICE = { status: 'setup', storedNames: [] };
@@ -27,7 +39,13 @@ async function createOriginalVault(ports: Ports) {
   await completeSetup(ports);
   const documentId = await addTestDocument(requireUnlockedVault(), { title: 'Passport' });
   await ports.temporaryFileStore.createFile('Passport.pdf');
-  await ports.notificationScheduler.scheduleNotification({ id: 'reminder', title: 'Passport', body: '', documentId, triggerEpochMs: Infinity });
+  await ports.notificationScheduler.scheduleNotification({
+    id: 'reminder',
+    title: 'Passport',
+    body: '',
+    documentId,
+    triggerEpochMs: Infinity,
+  });
 }
 
 /** Lists everything on the device except a staged directory, which the next setup deletes. */
@@ -59,7 +77,10 @@ async function readStateAfterRestart(ports: TestPorts) {
 }
 
 /** Injects a fault into each write of the operation in turn, until a run has no write left to fail. */
-async function expectAtomicDeviceOperation<Context>(mode: FaultMode, operation: DeviceOperation<Context>) {
+async function expectAtomicDeviceOperation<Context>(
+  mode: FaultMode,
+  operation: DeviceOperation<Context>,
+) {
   const { oldState, newState } = operation;
   for (let writeIndex = 0; ; writeIndex++) {
     const ports = await createFastKdfPorts();

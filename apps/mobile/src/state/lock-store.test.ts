@@ -1,6 +1,12 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { completeSetup, listUnlockedTitles, requireUnlockedVault, restartApp, stageRestoredVault } from '../../test/lock-store-driver';
+import {
+  completeSetup,
+  listUnlockedTitles,
+  requireUnlockedVault,
+  restartApp,
+  stageRestoredVault,
+} from '../../test/lock-store-driver';
 import { readFilesRecursively } from '../../test/node/read-files';
 import { createFastKdfPorts, TEST_PIN, WRONG_PIN } from '../../test/test-access';
 import { addTestDocument } from '../../test/test-documents';
@@ -8,7 +14,16 @@ import type { TestPorts } from '../../test/test-ports';
 import { LockoutError } from '../core/access/pin';
 import type { Vault } from '../core/vault/vault';
 import { getDatabasePath, VAULTS_DIRECTORY } from '../core/vault/vault-paths';
-import { confirmPin, eraseVault, launchApp, lockVault, switchToRestoredVault, unlockWithBiometrics, unlockWithPin, useLockStore } from './lock-store';
+import {
+  confirmPin,
+  eraseVault,
+  launchApp,
+  lockVault,
+  switchToRestoredVault,
+  unlockWithBiometrics,
+  unlockWithPin,
+  useLockStore,
+} from './lock-store';
 import { updateLockPreferences, useSettingsStore } from './settings-store';
 import { showSnackbar, useSnackbarStore } from './snackbar-store';
 
@@ -145,7 +160,9 @@ describe('switching to a restored vault', () => {
     await restartApp(ports);
     await unlockWithPin(ports, NEW_PIN);
 
-    await expect.poll(() => ports.fileStore.listDirectory(VAULTS_DIRECTORY), { timeout: 10_000 }).toEqual([directoryName]);
+    await expect
+      .poll(() => ports.fileStore.listDirectory(VAULTS_DIRECTORY), { timeout: 10_000 })
+      .toEqual([directoryName]);
   });
 
   test('keeps the previous directory if the new vault does not open', async () => {

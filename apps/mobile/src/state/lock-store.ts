@@ -1,6 +1,10 @@
 import { create } from 'zustand';
 
-import { DEFAULT_ACCESS_SETTINGS, writeEraseTombstone, type AutoLockDelaySeconds } from '../core/access/access-record';
+import {
+  DEFAULT_ACCESS_SETTINGS,
+  writeEraseTombstone,
+  type AutoLockDelaySeconds,
+} from '../core/access/access-record';
 import { activateVault, stageEmptyVault } from '../core/access/activate-vault';
 import {
   enableBiometricUnlock,
@@ -108,6 +112,8 @@ interface SetupOptions {
 export async function setUpVault(ports: Ports, options: SetupOptions): Promise<void> {
   const { pin, autoLockDelaySeconds, biometricPrompt } = options;
   const preferences = { autoLockDelaySeconds, isSwitcherPrivacyEnabled: true };
+  // On iOS the session of an uninstalled app survives, and a new vault must not inherit it.
+  await ports.secureStore.deleteItem('paperlatch.backupSession');
   const credentials = await stageEmptyVault(ports);
   const vault = await reloadSettingsAfter(
     ports,

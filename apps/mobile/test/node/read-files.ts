@@ -15,6 +15,9 @@ export function readFilesRecursively(rootDirectory: string): Map<string, Buffer>
 /** Returns the SHA-256 of every file below `rootDirectory`, by relative path. */
 export function hashFilesRecursively(rootDirectory: string): Map<string, string> {
   return new Map(
-    Array.from(readFilesRecursively(rootDirectory), ([path, bytes]) => [path, hash('sha256', bytes)]),
+    Array.from(readFilesRecursively(rootDirectory), ([path, bytes]) => [
+      path,
+      hash('sha256', bytes),
+    ]),
   );
 }

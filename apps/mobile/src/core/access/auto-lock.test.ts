@@ -7,7 +7,10 @@ import { createAutoLock } from './auto-lock';
 function startAutoLock(delayMs: number, clock = createFakeClock()) {
   const appLifecycle = createFakeAppLifecycle();
   const onTimeout = vi.fn<() => void>();
-  const autoLock = createAutoLock({ appLifecycle, clock }, { getDelayMs: () => delayMs, onTimeout });
+  const autoLock = createAutoLock(
+    { appLifecycle, clock },
+    { getDelayMs: () => delayMs, onTimeout },
+  );
   autoLock.startMonitoring();
   const openPicker = () => void autoLock.runWithExemption(() => new Promise(() => undefined));
   return { appLifecycle, clock, autoLock, onTimeout, openPicker };

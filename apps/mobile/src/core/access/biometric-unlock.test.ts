@@ -1,11 +1,20 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 
-import { activateTestVault, createFastKdfPorts, TEST_PIN, WRONG_PIN } from '../../../test/test-access';
+import {
+  activateTestVault,
+  createFastKdfPorts,
+  TEST_PIN,
+  WRONG_PIN,
+} from '../../../test/test-access';
 import type { TestPorts } from '../../../test/test-ports';
 import { DAY_MS } from '../dates/calendar-date';
 import type { Vault } from '../vault/vault';
 import { readAccessRecord } from './access-record';
-import { disableBiometricUnlock, enableBiometricUnlock, verifyBiometrics } from './biometric-unlock';
+import {
+  disableBiometricUnlock,
+  enableBiometricUnlock,
+  verifyBiometrics,
+} from './biometric-unlock';
 import { verifyPin } from './pin';
 
 const PROMPT = 'Unlock';
@@ -24,7 +33,9 @@ async function getPromptStatus() {
 }
 
 test('releases the vault key', async () => {
-  expect(await verifyBiometrics(ports, PROMPT)).toMatchObject({ credentials: { vaultKey: vault.getVaultKey() } });
+  expect(await verifyBiometrics(ports, PROMPT)).toMatchObject({
+    credentials: { vaultKey: vault.getVaultKey() },
+  });
 });
 
 test('does not count a cancelled prompt as a failed attempt', async () => {

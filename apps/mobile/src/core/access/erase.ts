@@ -10,6 +10,7 @@ import { deleteBiometricEntry } from './biometric-unlock';
 export async function completeErase(ports: Ports): Promise<void> {
   const { secureStore } = ports;
   await deleteBiometricEntry(secureStore);
+  await secureStore.deleteItem('paperlatch.backupSession');
   await ports.fileStore.deletePath(VAULTS_DIRECTORY);
   await ports.temporaryFileStore.deleteAllFiles();
   await ports.notificationScheduler.removeAllNotifications();

@@ -39,7 +39,9 @@ test('writes the documented format', async () => {
   const decipher = createDecipheriv('aes-256-gcm', key, message.subarray(1, 13))
     .setAAD(Buffer.of(1))
     .setAuthTag(message.subarray(45));
-  expect([...decipher.update(message.subarray(13, 45)), ...decipher.final()]).toEqual([...VAULT_KEY]);
+  expect([...decipher.update(message.subarray(13, 45)), ...decipher.final()]).toEqual([
+    ...VAULT_KEY,
+  ]);
 });
 
 test.each([0x01, 0x20])('detects each byte of a stored slot XORed with %i', async (mask) => {
@@ -53,6 +55,11 @@ test.each([0x01, 0x20])('detects each byte of a stored slot XORed with %i', asyn
   }
 });
 
-test.each([0, 999, 1000.5, 5_000_001])('rejects an iteration count of %d', async (iterationCount) => {
-  expect(keySlotSchema.safeParse({ ...(await createSlot()), iterationCount }).success).toBe(false);
-});
+test.each([0, 999, 1000.5, 5_000_001])(
+  'rejects an iteration count of %d',
+  async (iterationCount) => {
+    expect(keySlotSchema.safeParse({ ...(await createSlot()), iterationCount }).success).toBe(
+      false,
+    );
+  },
+);

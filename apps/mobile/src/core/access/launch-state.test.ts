@@ -7,7 +7,11 @@ import { VAULTS_DIRECTORY } from '../vault/vault-paths';
 import { ACCESS_RECORD_KEY } from './access-record';
 import { stageEmptyVault } from './activate-vault';
 import { resolveLaunchState } from './launch-state';
-import { deleteStagedDirectories, findStagedDirectory, stageVaultDirectory } from './vault-directories';
+import {
+  deleteStagedDirectories,
+  findStagedDirectory,
+  stageVaultDirectory,
+} from './vault-directories';
 
 const LOCKED = { status: 'locked', trigger: 'launch' };
 const MISSING_KEY = { status: 'recovery', reason: 'missingKey' };

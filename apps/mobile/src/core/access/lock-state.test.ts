@@ -12,7 +12,10 @@ const SETUP = { status: 'setup' } as const;
 test.each([SETUP, LOCKED, RECOVERY, UNLOCKED])('unlocks an opened vault from $status', (state) => {
   const openedVault = { id: 'opened' } as Vault;
 
-  expect(reduceLockState(state, { type: 'vaultOpened', vault: openedVault })).toEqual({ status: 'unlocked', vault: openedVault });
+  expect(reduceLockState(state, { type: 'vaultOpened', vault: openedVault })).toEqual({
+    status: 'unlocked',
+    vault: openedVault,
+  });
 });
 
 test.each(['erasing', 'launching'] as const)('ignores a vault that opens while %s', (status) => {
@@ -20,7 +23,10 @@ test.each(['erasing', 'launching'] as const)('ignores a vault that opens while %
 });
 
 test('drops the vault on lock', () => {
-  expect(reduceLockState(UNLOCKED, { type: 'lockRequested', trigger: 'user' })).toEqual({ status: 'locked', trigger: 'user' });
+  expect(reduceLockState(UNLOCKED, { type: 'lockRequested', trigger: 'user' })).toEqual({
+    status: 'locked',
+    trigger: 'user',
+  });
 });
 
 test.each([SETUP, LOCKED, RECOVERY])('ignores a timeout in $status', (state) => {
@@ -28,7 +34,9 @@ test.each([SETUP, LOCKED, RECOVERY])('ignores a timeout in $status', (state) => 
 });
 
 test('enters recovery when the locked vault does not open', () => {
-  expect(reduceLockState(LOCKED, { type: 'openFailed', reason: 'corruptDatabase' })).toEqual(RECOVERY);
+  expect(reduceLockState(LOCKED, { type: 'openFailed', reason: 'corruptDatabase' })).toEqual(
+    RECOVERY,
+  );
 });
 
 test('ignores a launch result that arrives after an unlock', () => {

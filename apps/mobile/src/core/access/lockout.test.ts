@@ -8,12 +8,19 @@ test.each([
   { failedAttemptCount: 5, expectedMs: 30_000 },
   { failedAttemptCount: 6, expectedMs: 60_000 },
   { failedAttemptCount: 10, expectedMs: 960_000 },
-])('lasts $expectedMs ms after $failedAttemptCount failures', ({ failedAttemptCount, expectedMs }) => {
-  expect(getRemainingLockoutMs({ failedAttemptCount, lastAttemptElapsedMs: 500 }, 500)).toBe(expectedMs);
-});
+])(
+  'lasts $expectedMs ms after $failedAttemptCount failures',
+  ({ failedAttemptCount, expectedMs }) => {
+    expect(getRemainingLockoutMs({ failedAttemptCount, lastAttemptElapsedMs: 500 }, 500)).toBe(
+      expectedMs,
+    );
+  },
+);
 
 test('counts down with the monotonic clock', () => {
-  expect(getRemainingLockoutMs({ failedAttemptCount: 5, lastAttemptElapsedMs: 1000 }, 4000)).toBe(27_000);
+  expect(getRemainingLockoutMs({ failedAttemptCount: 5, lastAttemptElapsedMs: 1000 }, 4000)).toBe(
+    27_000,
+  );
 });
 
 test('is never shortened by a reboot', () => {
@@ -22,7 +29,9 @@ test('is never shortened by a reboot', () => {
     fc.property(durationMs, durationMs, (lastAttemptElapsedMs, elapsedSinceRebootMs) => {
       const lockout = { failedAttemptCount: 6, lastAttemptElapsedMs };
 
-      expect(getRemainingLockoutMs(lockout, elapsedSinceRebootMs)).toBeGreaterThanOrEqual(60_000 - elapsedSinceRebootMs);
+      expect(getRemainingLockoutMs(lockout, elapsedSinceRebootMs)).toBeGreaterThanOrEqual(
+        60_000 - elapsedSinceRebootMs,
+      );
     }),
   );
 });

@@ -1,7 +1,12 @@
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { createFaultInjector } from '../../../test/fault-injector';
-import { activateTestVault, createFastKdfPorts, TEST_PIN, WRONG_PIN } from '../../../test/test-access';
+import {
+  activateTestVault,
+  createFastKdfPorts,
+  TEST_PIN,
+  WRONG_PIN,
+} from '../../../test/test-access';
 import type { TestPorts } from '../../../test/test-ports';
 import { DAY_MS } from '../dates/calendar-date';
 import type { Vault } from '../vault/vault';
@@ -61,7 +66,9 @@ test('does not check a PIN whose attempt cannot be stored', async () => {
 });
 
 test('checks only five of many concurrent attempts', async () => {
-  const outcomes = await Promise.allSettled(Array.from({ length: 8 }, () => verifyPin(ports, WRONG_PIN)));
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: 8 }, () => verifyPin(ports, WRONG_PIN)),
+  );
 
   expect(outcomes.filter(({ status }) => status === 'fulfilled')).toHaveLength(5);
 });

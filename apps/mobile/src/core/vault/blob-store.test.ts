@@ -56,7 +56,9 @@ test('writes the documented format', async () => {
   const decipher = createDecipheriv('aes-256-gcm', key, ciphertext.subarray(2, 14))
     .setAAD(Buffer.of(1, 2))
     .setAuthTag(ciphertext.subarray(-16));
-  expect([...decipher.update(ciphertext.subarray(14, -16)), ...decipher.final()]).toEqual([...PLAINTEXT]);
+  expect([...decipher.update(ciphertext.subarray(14, -16)), ...decipher.final()]).toEqual([
+    ...PLAINTEXT,
+  ]);
 });
 
 describe('corruption', () => {
@@ -73,7 +75,9 @@ describe('corruption', () => {
     const { ciphertext } = await writeOrphanedBlob();
 
     for (const index of ciphertext.keys()) {
-      await expect(vault.blobs.cipher.decryptBlob('image', flipBit(ciphertext, index))).rejects.toThrow(DecryptionError);
+      await expect(
+        vault.blobs.cipher.decryptBlob('image', flipBit(ciphertext, index)),
+      ).rejects.toThrow(DecryptionError);
     }
   });
 
@@ -92,13 +96,14 @@ describe('corruption', () => {
 
   test('affects only the page whose blob is missing', async () => {
     const documentId = await addTestDocument(vault, { pageTexts: ['first', 'second'] });
-    const hashes = (await listPages(vault.database, { documentId })).map((page) => page.blobs.image.hash);
+    const hashes = (await listPages(vault.database, { documentId })).map(
+      (page) => page.blobs.image.hash,
+    );
     await ports.fileStore.deletePath(getBlobPath(vault.directoryName, hashes[0] ?? ''));
 
-    expect(await Promise.allSettled(hashes.map((blobHash) => vault.blobs.readBlob('image', blobHash)))).toMatchObject([
-      { reason: expect.any(CorruptBlobError) },
-      { status: 'fulfilled' },
-    ]);
+    expect(
+      await Promise.allSettled(hashes.map((blobHash) => vault.blobs.readBlob('image', blobHash))),
+    ).toMatchObject([{ reason: expect.any(CorruptBlobError) }, { status: 'fulfilled' }]);
   });
 
   test('is repaired by writing the ciphertext again', async () => {
@@ -170,7 +175,9 @@ describe('locking', () => {
 
     await vault.close();
 
-    await expect(vault.blobs.cipher.decryptBlob('image', ciphertext)).rejects.toThrow(VaultLockedError);
+    await expect(vault.blobs.cipher.decryptBlob('image', ciphertext)).rejects.toThrow(
+      VaultLockedError,
+    );
   });
 
   test('waits for a write in progress', async () => {

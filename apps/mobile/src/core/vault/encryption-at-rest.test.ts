@@ -27,7 +27,8 @@ function recordWrite(path: string, bytes: Uint8Array) {
 function createRecordingPorts(ports: TestPorts): Ports {
   const { database, fileStore, secureStore } = ports;
   function recordFiles() {
-    for (const [path, bytes] of readFilesRecursively(fileStore.rootDirectory)) recordWrite(path, bytes);
+    for (const [path, bytes] of readFilesRecursively(fileStore.rootDirectory))
+      recordWrite(path, bytes);
   }
 
   return {
@@ -65,7 +66,10 @@ function createRecordingPorts(ports: TestPorts): Ports {
 beforeAll(async () => {
   const vault = await activateTestVault(createRecordingPorts(await createFastKdfPorts()), PIN);
   const details = { title: 'Workshop receipt', docNumber: 'INV-20417781', tags: ['guarantee'] };
-  const documentId = await addTestDocument(vault, { ...details, pageTexts: ['Cordless screwdriver'] });
+  const documentId = await addTestDocument(vault, {
+    ...details,
+    pageTexts: ['Cordless screwdriver'],
+  });
   await updateDocumentDetails(vault, documentId, { notes: 'Bought for the kitchen' });
   const [page] = await listPages(vault.database, { documentId });
   imageBytes = Buffer.from(await vault.blobs.readBlob('image', page?.blobs.image.hash ?? ''));
@@ -76,9 +80,12 @@ beforeAll(async () => {
   writtenBytes = Buffer.concat(writtenChunks);
 });
 
-test.each(['vault.db', 'vault.db-journal', '.partial', 'paperlatch.access'])('records the writes to %s', (suffix) => {
-  expect([...writtenPaths].some((path) => path.endsWith(suffix))).toBe(true);
-});
+test.each(['vault.db', 'vault.db-journal', '.partial', 'paperlatch.access'])(
+  'records the writes to %s',
+  (suffix) => {
+    expect([...writtenPaths].some((path) => path.endsWith(suffix))).toBe(true);
+  },
+);
 
 test.each([
   ['title', 'Workshop'],
@@ -100,6 +107,9 @@ test('writes no JPEG header', () => {
   expect(writtenBytes.includes(JPEG_HEADER)).toBe(false);
 });
 
-test.each(['latin1', 'hex', 'base64'] as const)('writes no vault key in %s encoding', (encoding) => {
-  expect(writtenBytes.includes(vaultKey.toString(encoding), 0, 'latin1')).toBe(false);
-});
+test.each(['latin1', 'hex', 'base64'] as const)(
+  'writes no vault key in %s encoding',
+  (encoding) => {
+    expect(writtenBytes.includes(vaultKey.toString(encoding), 0, 'latin1')).toBe(false);
+  },
+);

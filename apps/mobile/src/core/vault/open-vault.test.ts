@@ -62,7 +62,9 @@ test.each([0, 1, 100, 4096])('refuses a database truncated to %i bytes', async (
 
 test('refuses a vault from a newer app version', async () => {
   const vault = await openVault(ports, credentials);
-  await vault.runTransaction((transaction) => transaction.executeScript(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`));
+  await vault.runTransaction((transaction) =>
+    transaction.executeScript(`PRAGMA user_version = ${SCHEMA_VERSION + 1}`),
+  );
   await vault.close();
 
   await expectRefusalWithoutWrites(UnsupportedVaultVersionError);

@@ -31,5 +31,8 @@ test('moves the bytes of a deleted document to Trash', async () => {
 
   await trashDocuments(vault, [documentId]);
 
-  expect(await readStorageUsage(vault)).toMatchObject({ documentByteCount: 0, trashByteCount: documentByteCount });
+  expect(await readStorageUsage(vault)).toMatchObject({
+    documentByteCount: 0,
+    trashByteCount: documentByteCount,
+  });
 });

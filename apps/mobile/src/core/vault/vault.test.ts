@@ -38,10 +38,9 @@ describe('runTransaction', () => {
   });
 
   test('never shows the rows of a failed transaction to a concurrent query', async () => {
-    expect(await Promise.allSettled([failAfterWrite(), readSetting(vault.database, COUNTER)])).toMatchObject([
-      { status: 'rejected' },
-      { value: 0 },
-    ]);
+    expect(
+      await Promise.allSettled([failAfterWrite(), readSetting(vault.database, COUNTER)]),
+    ).toMatchObject([{ status: 'rejected' }, { value: 0 }]);
   });
 
   test('notifies subscribers of commits only', async () => {
