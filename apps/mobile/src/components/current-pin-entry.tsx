@@ -16,7 +16,7 @@ const WARNING_ATTEMPT_COUNT = 2;
 
 interface CurrentPinEntryProps {
   readonly title?: string;
-  readonly message?: string;
+  readonly message: string;
   /** Called on the last digit. Resolves to `false` for a wrong PIN. */
   readonly onSubmit: (pin: string) => Promise<boolean>;
   readonly onBack?: () => void;
@@ -32,7 +32,7 @@ function formatCountdown(seconds: number): string {
 /** A full screen that asks for the vault's PIN, and counts down during a lockout. */
 export function CurrentPinEntry({
   title,
-  message = '',
+  message,
   onSubmit,
   ...entryProps
 }: CurrentPinEntryProps): ReactNode {

@@ -56,13 +56,13 @@ export function PinEntry({
 
   return (
     <Screen footer={<View style={styles.footer}>{footer}</View>}>
-      <ScrollContent style={styles.content}>
+      <ScrollContent style={[styles.content, !isCompact && styles.regularContent]}>
         {onBack !== undefined && (
           <View style={styles.backButton}>
             <BackButton onPress={onBack} />
           </View>
         )}
-        <View style={[styles.prompt, !isCompact && styles.regularPrompt]}>
+        <View style={styles.prompt}>
           {!isCompact && <AppMark size={56} />}
           <Text
             role="heading"
@@ -80,7 +80,7 @@ export function PinEntry({
           >
             {message.text}
           </Text>
-          <PinDots dotCount={dotCount} filledCount={pin.length} />
+          <PinDots dotCount={dotCount} filledCount={pin.length} isRejected={message.isError} />
         </View>
         <PinPad
           onDigit={(digit) => onChange(pin + digit)}
@@ -97,16 +97,19 @@ export function PinEntry({
 // The message and the footer reserve their height, so that the keys do not move between steps.
 const styles = StyleSheet.create({
   content: {
-    justifyContent: 'center',
-    gap: spacing.lg,
-    paddingTop: spacing.md,
+    gap: spacing.xl,
+    paddingTop: spacing.md + (sizes.touchTarget - typography.itemTitle.lineHeight) / 2,
     paddingBottom: spacing.sm,
   },
+  regularContent: { justifyContent: 'center', gap: spacing.xxl },
   backButton: { position: 'absolute', top: spacing.md, left: spacing.lg, zIndex: 1 },
   prompt: { alignItems: 'center', gap: 6 },
-  regularPrompt: { paddingBottom: spacing.xl },
   title: { marginHorizontal: sizes.touchTarget },
   regularTitle: { marginTop: spacing.md },
-  message: { maxWidth: 330, minHeight: 2 * typography.paragraph.lineHeight },
+  message: {
+    marginBottom: spacing.sm,
+    maxWidth: 330,
+    minHeight: 2 * typography.paragraph.lineHeight,
+  },
   footer: { minHeight: 54 },
 });

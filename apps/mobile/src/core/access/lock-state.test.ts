@@ -3,14 +3,14 @@ import { expect, test } from 'vitest';
 import type { Vault } from '../vault/vault';
 import { reduceLockState } from './lock-state';
 
-const vault = { id: 'current' } as Vault;
+const vault = { directoryName: 'current' } as Vault;
 const LOCKED = { status: 'locked', trigger: 'launch' } as const;
 const UNLOCKED = { status: 'unlocked', vault } as const;
 const RECOVERY = { status: 'recovery', reason: 'corruptDatabase' } as const;
 const SETUP = { status: 'setup' } as const;
 
 test.each([SETUP, LOCKED, RECOVERY, UNLOCKED])('unlocks an opened vault from $status', (state) => {
-  const openedVault = { id: 'opened' } as Vault;
+  const openedVault = { directoryName: 'opened' } as Vault;
 
   expect(reduceLockState(state, { type: 'vaultOpened', vault: openedVault })).toEqual({
     status: 'unlocked',
@@ -20,6 +20,10 @@ test.each([SETUP, LOCKED, RECOVERY, UNLOCKED])('unlocks an opened vault from $st
 
 test.each(['erasing', 'launching'] as const)('ignores a vault that opens while %s', (status) => {
   expect(reduceLockState({ status }, { type: 'vaultOpened', vault })).toEqual({ status });
+});
+
+test('ignores a second connection to the unlocked vault', () => {
+  expect(reduceLockState(UNLOCKED, { type: 'vaultOpened', vault: { ...vault } })).toBe(UNLOCKED);
 });
 
 test('drops the vault on lock', () => {

@@ -30,14 +30,20 @@ export function getUnlockedVault(state: LockState): Vault | null {
   return state.status === 'unlocked' ? state.vault : null;
 }
 
+function canAcceptVault(state: LockState, vault: Vault): boolean {
+  // The PIN and biometrics can open the same vault concurrently. The first connection is kept.
+  if (state.status === 'unlocked') return state.vault.directoryName !== vault.directoryName;
+  return state.status !== 'erasing' && state.status !== 'launching';
+}
+
 export function reduceLockState(state: LockState, event: LockEvent): LockState {
   switch (event.type) {
     case 'launchResolved':
       return state.status === 'unlocked' ? state : event.state;
     case 'vaultOpened':
-      return state.status === 'erasing' || state.status === 'launching'
-        ? state
-        : { status: 'unlocked', vault: event.vault };
+      return canAcceptVault(state, event.vault)
+        ? { status: 'unlocked', vault: event.vault }
+        : state;
     case 'openFailed':
       return state.status === 'locked' ? { status: 'recovery', reason: event.reason } : state;
     case 'lockRequested':

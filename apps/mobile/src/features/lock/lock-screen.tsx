@@ -21,9 +21,9 @@ export function LockScreen({ navigation }: ScreenProps<'Lock'>): ReactNode {
   const method = biometricMethod?.name ?? t('biometrics.names.generic');
   const isPinDue = isPinEntryDue(settings, platform.clock);
 
-  function getMessage(): string | undefined {
+  function getMessage(): string {
     if (failure !== null) return t(`biometrics.${failure}`, { method });
-    return settings.isBiometricUnlockEnabled && isPinDue ? t('biometrics.pinDue') : undefined;
+    return t(settings.isBiometricUnlockEnabled && isPinDue ? 'biometrics.pinDue' : 'pin.locked');
   }
 
   function getBiometricKey(): IconKey | undefined {

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { eraseVault } from '../../state/lock-store';
 import { usePlatform } from '../../state/platform-context';
@@ -11,6 +12,7 @@ import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { LabeledGroup } from '../../ui/section';
 import { Sheet } from '../../ui/sheet';
+import { spacing } from '../../ui/theme';
 import { TypedConfirmation } from './typed-confirmation';
 
 type Replacement = 'restore' | 'erase';
@@ -53,6 +55,7 @@ export function ReplaceVaultOptions(): ReactNode {
           titleVariant="button"
           subtitle={t('restore.summary')}
           hasChevron
+          style={styles.option}
           onPress={() => authenticateAction.run('restore')}
         />
         <ListRow
@@ -62,6 +65,7 @@ export function ReplaceVaultOptions(): ReactNode {
           titleColor="danger"
           subtitle={t('erase.summary')}
           hasChevron
+          style={styles.option}
           onPress={() => authenticateAction.run('erase')}
         />
       </ListCard>
@@ -82,3 +86,5 @@ export function ReplaceVaultOptions(): ReactNode {
     </LabeledGroup>
   );
 }
+
+const styles = StyleSheet.create({ option: { paddingVertical: spacing.md } });
