@@ -62,5 +62,11 @@ export async function insertSnapshotDocument(
       [documentId, dismissedExpiryDate],
     );
   }
+  for (const field of document.dismissedSuggestions) {
+    await transaction.execute(
+      'INSERT INTO dismissed_suggestions (document_id, field) VALUES (?, ?)',
+      [documentId, field],
+    );
+  }
   for (const page of document.pages) await insertPage(transaction, { documentId }, page);
 }

@@ -38,6 +38,10 @@ const DOCUMENTS_JSON_SQL = `
     'dismissedExpiryDate', (
       SELECT expiry_date FROM dismissed_expiry_dates WHERE document_id = documents.id
     ),
+    'dismissedSuggestions', json((
+      SELECT json_group_array(field ORDER BY field) FROM dismissed_suggestions
+      WHERE document_id = documents.id
+    )),
     'notes', notes, 'isStarred', ${getJsonBooleanSql('is_starred')},
     'createdAt', created_at, 'updatedAt', updated_at, 'deletedAt', deleted_at,
     'tags', json((${TAGS_JSON_SQL})),

@@ -21,6 +21,7 @@ import { querySnapshotBytes } from './snapshot-queries';
 // A new table or column must be added to one of these lists, and to the snapshot if it is user data.
 const BACKED_UP_COLUMNS = {
   dismissed_expiry_dates: 'document_id, expiry_date',
+  dismissed_suggestions: 'document_id, field',
   document_tags: 'document_id, tag, tag_index',
   documents:
     'row_id, id, title, title_sort_key, folder_id, doc_type, doc_number, issue_date, expiry_date, is_starred, created_at, updated_at, deleted_at, notes',
@@ -68,6 +69,7 @@ async function createPopulatedDevice() {
   await vault.runTransaction((transaction) =>
     transaction.executeScript(`
       INSERT INTO dismissed_expiry_dates SELECT id, expiry_date FROM documents WHERE is_starred;
+      INSERT INTO dismissed_suggestions SELECT id, 'title' FROM documents WHERE is_starred;
       UPDATE reminders SET is_done = 1 WHERE kind = 'other';
       UPDATE documents SET updated_at = created_at + 1;
       UPDATE pages SET rotation = 90, filter = 'enhanced', ocr_status = 'failed' WHERE page_index = 1;

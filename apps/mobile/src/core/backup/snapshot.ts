@@ -56,6 +56,7 @@ const documentSchema = z.object({
   issueDate: calendarDateSchema.nullable(),
   expiryDate: calendarDateSchema.nullable(),
   dismissedExpiryDate: calendarDateSchema.nullable(),
+  dismissedSuggestions: z.array(z.string()),
   notes: z.string(),
   isStarred: z.boolean(),
   createdAt: z.int(),

@@ -29,5 +29,6 @@ ${getChangeTriggersSql('pages', (row) => `${row}.document_id`)}
 ${getChangeTriggersSql('page_blobs', (row) => `(SELECT document_id FROM pages WHERE id = ${row}.page_id)`)}
 ${getChangeTriggersSql('reminders', (row) => `${row}.document_id`)}
 ${getChangeTriggersSql('dismissed_expiry_dates', (row) => `${row}.document_id`)}
+${getChangeTriggersSql('dismissed_suggestions', (row) => `${row}.document_id`)}
 ${getChangeTriggersSql('settings', (row) => `iif(${row}.key = 'reminderDefaults', ${row}.key, NULL)`)}
 `;

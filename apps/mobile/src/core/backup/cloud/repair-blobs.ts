@@ -1,6 +1,5 @@
 import { computeSha256 } from '../../crypto/sha256';
 import type { Vault } from '../../vault/vault';
-import { getBlobPath } from '../../vault/vault-paths';
 import { assertNotAborted } from '../backup-errors';
 import { readIntactCiphertext } from '../backup-writer';
 import { queryDocumentBlobs } from '../snapshot-queries';
@@ -13,7 +12,6 @@ export async function repairBlobs(
   session: AccountSession,
   signal?: AbortSignal,
 ): Promise<void> {
-  const { crypto, fileStore } = vault.ports;
   const api = createRetryingApi(vault.ports, session, signal);
   const blobs = await queryDocumentBlobs(vault.database);
   for (const hash of new Set(blobs.map((blob) => blob.hash))) {
@@ -21,8 +19,8 @@ export async function repairBlobs(
     if ((await readIntactCiphertext(vault, hash)) !== null || !(await api.hasObject(hash)))
       continue;
     const ciphertext = await api.getObject(hash);
-    if ((await computeSha256(crypto, ciphertext)) !== hash) continue;
-    await fileStore.deletePath(getBlobPath(vault.directoryName, hash));
+    if ((await computeSha256(vault.ports.crypto, ciphertext)) !== hash) continue;
+
     await vault.blobs.runWithLease((lease) => lease.writeCiphertext(ciphertext));
   }
 }
