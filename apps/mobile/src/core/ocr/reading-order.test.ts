@@ -62,6 +62,24 @@ test('follows lines that curve by more than the line spacing', () => {
   expect(arrangeInReadingOrder(words, IMAGE_SIZE).text).toBe(text);
 });
 
+test('reads columns of running text one after the other', () => {
+  const leftColumn = ['one', 'two', 'six', 'ten'].map((name) => `left column has line ${name}`);
+  const rightColumn = ['one', 'two', 'six', 'ten'].map((name) => `right column has line ${name}`);
+  const rows = leftColumn.map((line, index) => `${line}      ${rightColumn[index]}`);
+
+  const { text } = arrangeInReadingOrder(createWordsFromText(rows.join('\n')), IMAGE_SIZE);
+
+  expect(text.split('\n')).toEqual([...leftColumn, '', ...rightColumn]);
+});
+
+test('keeps the rows of a wide table of figures', () => {
+  const text = Array(5).fill('Wall plugs pack of 50   2 x 1.60 3.20').join('\n');
+
+  expect(
+    arrangeInReadingOrder(createWordsFromText(text), IMAGE_SIZE).text.split('\n'),
+  ).toHaveLength(5);
+});
+
 test('separates distant paragraphs with one blank line', () => {
   const words = createWordsFromText('First paragraph\n\n\n\n\nSecond paragraph');
 

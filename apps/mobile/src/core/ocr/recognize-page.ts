@@ -4,7 +4,8 @@ import type { RecognizedWord } from '../ports/text-recognizer';
 import { renderPageForOcr } from '../scanning/page-source';
 import type { Vault } from '../vault/vault';
 import type { OcrResult } from './ocr-blob';
-import { arrangeInReadingOrder, normalizeAngle } from './reading-order';
+import { arrangeInReadingOrder } from './reading-order';
+import { normalizeAngle } from './text-lines';
 
 const RETRY_ROTATIONS: readonly Rotation[] = [90, 270, 180];
 const MIN_RELIABLE_CONFIDENCE = 0.7;

@@ -48,7 +48,7 @@ export function detectDetails(ocrText: string, context: DateContext): DetectedDe
     .slice(0, LEADING_CHARACTER_COUNT)
     .split('\n')
     .map((line) => line.trim())
-    .filter((line) => line !== '');
+    .filter((line) => line.length > 1);
   const [zone] = zones;
   const docType = zone?.documentType ?? detectDocumentType(leadingLines);
   return {

@@ -1,5 +1,5 @@
 import type { DocumentType } from '../documents/document';
-import { listHeadings } from './document-type';
+import { findHeading } from './document-type';
 import { splitCells } from './fold-text';
 import { listLabeledValues } from './labeled-values';
 import type { MachineReadableZone } from './machine-readable-zone';
@@ -15,7 +15,11 @@ export interface TitleParts {
 const ISSUER_LINE_COUNT = 3;
 const MAX_NAME_WORD_COUNT = 6;
 const PERSON_NAME_PATTERN = /^\p{Lu}[\p{L}' -]{1,39}$/u;
-const ISSUER_NAME_PATTERN = /^(?=.{0,45}\p{L}{3})\p{Lu}[\p{L}&'.,() -]{2,49}$/u;
+const ISSUER_NAME_PATTERN = /^(?=.{0,45}[\p{L}&]{3})\p{Lu}[\p{L}&'.,() -]{2,49}$/u;
+/** A greeting, or a logo that OCR has read as a few stray characters. */
+const ISSUER_PREFIX_PATTERN = /^(?:[^\p{L}\d]{1,8}|\p{Ll}{1,2}|Welcome to|WELCOME TO) /u;
+/** Decoration, or a company or branch number. */
+const ISSUER_SUFFIX_PATTERN = / (?:[^\p{L}\d]{1,8}|\(\d.{0,20}\)|#\d{1,8})$/u;
 
 /** Converts text in capitals to title case, and keeps any other text as it is. */
 function convertToTitleCase(text: string): string {
@@ -65,13 +69,7 @@ function findIssuerName(lines: readonly string[], heading: string | undefined): 
   const name = lines
     .slice(0, ISSUER_LINE_COUNT)
     .map((line) => splitCells(line).find((cell) => cell.length > 2) ?? '')
-    // OCR reads a logo as a symbol or a stray character before the name.
-    .map((cell) =>
-      cell.replace(
-        /^(?:[^\p{L}]{1,8} |\p{Ll} |[Ww]elcome to |WELCOME TO )| [^\p{L}\d]{1,8}$/gu,
-        '',
-      ),
-    )
+    .map((cell) => cell.replace(ISSUER_PREFIX_PATTERN, '').replace(ISSUER_SUFFIX_PATTERN, ''))
     .find(
       (text) =>
         text !== heading &&
@@ -87,11 +85,7 @@ export function detectTitleParts(
   documentType: DocumentType | null,
   zone: MachineReadableZone | undefined,
 ): TitleParts {
-  // An issuer's name can contain the type too, as in "Acme Insurance", and precedes the real heading.
-  const heading = listHeadings(lines)
-    .filter((candidate) => candidate.documentType === documentType)
-    .slice(0, 2)
-    .at(-1);
+  const heading = findHeading(lines, documentType);
   switch (documentType) {
     case 'passport':
       return { heading: null, partyName: findHolderName(lines, zone) };

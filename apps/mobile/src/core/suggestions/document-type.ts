@@ -21,11 +21,8 @@ interface Heading {
   readonly documentName: string;
 }
 
-/** Returns the short cells near the top of the document that name a document type. */
-export function listHeadings(lines: readonly string[]): Heading[] {
-  return lines
-    .slice(0, HEADING_LINE_COUNT)
-    .flatMap(splitCells)
+function listLineHeadings(line: string): Heading[] {
+  return splitCells(line)
     .filter((text) => text.split(' ').length <= MAX_HEADING_WORD_COUNT && !/[\d:]|\.$/.test(text))
     .flatMap((text) =>
       matchDocumentNames(foldText(text)).flatMap(({ start, end, roles }) =>
@@ -34,11 +31,25 @@ export function listHeadings(lines: readonly string[]): Heading[] {
     );
 }
 
+/** Returns the short cell near the top of the document that names `documentType`. */
+export function findHeading(
+  lines: readonly string[],
+  documentType: DocumentType | null,
+): Heading | undefined {
+  const headings = lines
+    .slice(0, HEADING_LINE_COUNT)
+    .map((line) => listLineHeadings(line).find((heading) => heading.documentType === documentType));
+  const index = headings.findIndex((heading) => heading !== undefined);
+  // A letterhead such as "Acme Insurance" names the type too, directly above the real heading.
+  return headings[index + 1] ?? headings[index];
+}
+
 /** Returns the type with the most evidence in `lines`, or `null` if none has enough or two tie. */
 export function detectDocumentType(lines: readonly string[]): DocumentType | null {
   const foldedText = foldText(lines.join('\n'));
   const scoresByType = new Map<DocumentType, number>();
-  for (const { documentType } of listHeadings(lines)) scoresByType.set(documentType, HEADING_SCORE);
+  for (const { documentType } of lines.slice(0, HEADING_LINE_COUNT).flatMap(listLineHeadings))
+    scoresByType.set(documentType, HEADING_SCORE);
 
   for (const [matchPhrases, score] of [
     [matchDocumentNames, NAME_SCORE],

@@ -142,8 +142,8 @@ const SPANISH_DATE_WORDS: Vocabulary<DateWordRole> = {
   subject: 'póliza, seguro, cobertura, contrato, permiso, licencia',
   warranty: 'garantía',
   return: 'devolución, devoluciones, devolver, cambios',
-  unrelated: 'nacimiento, cita, pago, pagar, cerrado, no caduca, sin caducidad',
-  noValue: 'permanente, indefinida',
+  otherDate: 'nacimiento',
+  unrelated: 'cita, pago, pagar, cerrado, no caduca, sin caducidad, permanente, indefinida',
   filler: 'fecha, el, del, las, día, horas',
 };
 

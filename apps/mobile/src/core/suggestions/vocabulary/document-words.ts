@@ -52,7 +52,7 @@ export const FIELD_LABELS: Vocabulary<
 > = {
   /** Labels the document's number, usually before a `numberSign`. */
   numbered: `passport, document, policy, licence, license, permit, visa, id, certificate, contract,
-    agreement, receipt, invoice, member, membership, ticket, warranty, pass, passeport, police,
+    agreement, receipt, invoice, inv, member, membership, ticket, warranty, pass, passeport, police,
     contrat, facture, pasaporte, documento, póliza, contrato, factura, passaporto, polizza,
     contratto, fattura, passaporte, apólice, fatura, polis, factuur, rechnung`,
   /** Labels the document's number by itself. */
@@ -66,7 +66,8 @@ export const FIELD_LABELS: Vocabulary<
   surname: 'surname, last name, family name, ln, nachname, nom, apellidos, cognome, apelido, naam',
   givenNames: `given names, given name, first name, forenames, fn, vornamen, vorname, prénoms, prénom,
     nombre, nombres, nome, voornamen`,
-  /** Begins a line that does not name the issuer. */
+  /** Begins a line that names neither the issuer nor the document's number. */
   boilerplate: `welcome, thank you, thanks, customer copy, copy, duplicate, original, page, date, tel,
-    phone, www, dear, private, confidential, willkommen, bienvenue, bienvenido, benvenuti, welkom`,
+    phone, www, dear, private, confidential, willkommen, bienvenue, bienvenido, benvenuti, welkom,
+    tax id, vat id, gst id, terminal id, merchant id, store id, cashier id`,
 };
