@@ -1,0 +1,15 @@
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import type { ShareSheet } from '../core/ports/share-sheet';
+import { getTemporaryUri } from './file-uris';
+
+export function createNativeShareSheet(): ShareSheet {
+  return {
+    async shareFile(temporaryPath, mimeType) {
+      await shareAsync(getTemporaryUri(temporaryPath), { mimeType });
+      // Android resolves when the chooser returns, which can be before the receiver reads the file.
+      return { isFileReleased: Platform.OS === 'ios' };
+    },
+  };
+}
