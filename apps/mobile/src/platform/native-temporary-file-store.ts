@@ -7,14 +7,11 @@ import { deleteEntry, getTemporaryUri, listEntries, resolveUri } from './file-ur
 /** The cache subdirectories in which Expo's modules leave plaintext copies. */
 const LIBRARY_CACHE_DIRECTORIES = ['ImagePicker', 'ImageManipulator'];
 
-function listTemporaryDirectoryUris(): string[] {
-  const uris = [
-    getTemporaryUri(''),
-    ...LIBRARY_CACHE_DIRECTORIES.map((name) => resolveUri(Paths.cache, name)),
-  ];
-  // The document picker and the share sheet of iOS put their copies in the container's tmp directory.
-  if (Platform.OS === 'ios') uris.push(resolveUri(Paths.document.parentDirectory, 'tmp'));
-  return uris;
+/** The document picker and the share sheet of iOS put their copies in the container's tmp directory. */
+async function emptyIosTemporaryDirectory(): Promise<void> {
+  const entries = listEntries(resolveUri(Paths.document.parentDirectory, 'tmp'));
+  // System frameworks share the directory and can delete or protect their own entries.
+  await Promise.allSettled(entries.map(({ uri }) => deleteEntry(uri)));
 }
 
 export function createNativeTemporaryFileStore(): TemporaryFileStore {
@@ -31,8 +28,9 @@ export function createNativeTemporaryFileStore(): TemporaryFileStore {
     listDirectory: async (path) => listEntries(getTemporaryUri(path)).map(({ name }) => name),
     deletePath: async (path) => deleteEntry(getTemporaryUri(path)),
     async deleteAllFiles() {
-      const entries = listTemporaryDirectoryUris().flatMap(listEntries);
-      await Promise.all(entries.map(({ uri }) => deleteEntry(uri)));
+      if (Platform.OS === 'ios') await emptyIosTemporaryDirectory();
+      const libraryUris = LIBRARY_CACHE_DIRECTORIES.map((name) => resolveUri(Paths.cache, name));
+      await Promise.all([getTemporaryUri(''), ...libraryUris].map(deleteEntry));
     },
   };
 }
