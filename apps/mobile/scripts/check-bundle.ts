@@ -5,7 +5,8 @@ import type { SourceMapPayload } from 'node:module';
 
 import { findFiles } from './project-files';
 import { runExpoTool } from './run-expo-tool';
-import { findUnsupportedApiUses, type ApiUse } from './unsupported-apis';
+import { isUnreachable } from './unreachable-api-uses';
+import { findUnsupportedApiUses } from './unsupported-apis';
 
 const WORKSPACE_SOURCE_PATTERN = /^\/(?:apps|bench|dev|e2e|packages)\/(?!.*node_modules\/)/;
 const SHIPPED_SOURCE_PATTERN =
@@ -17,16 +18,6 @@ const HERMES_COMPILER_PATHS: Partial<Record<string, string>> = {
   'linux-x64': 'linux64-bin/hermesc',
   'win32-x64': 'win64-bin/hermesc.exe',
 };
-
-/** Uses in dependencies that never run in this app, by path in node_modules. */
-const UNREACHABLE_API_USES: readonly ApiUse[] = [];
-
-function isUnreachable(use: ApiUse): boolean {
-  return UNREACHABLE_API_USES.some(
-    ({ apiName, sourcePath }) =>
-      use.apiName === apiName && use.sourcePath.includes(`/node_modules/${sourcePath}`),
-  );
-}
 
 /** Returns those of `sourcePaths` that are in the workspace but are not production code. */
 export function findDevelopmentSources(sourcePaths: readonly string[]): string[] {

@@ -5,7 +5,25 @@ import { createFakeClock } from '../../test/fakes/fake-clock';
 import { createFakeNotificationScheduler } from '../../test/fakes/fake-notification-scheduler';
 import { createNativeNotificationScheduler } from './native-notification-scheduler';
 
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  PermissionStatus: { GRANTED: 'granted', UNDETERMINED: 'undetermined' },
+  SchedulableTriggerInputTypes: { CALENDAR: 'calendar', DATE: 'date' },
+  addNotificationResponseReceivedListener: jest.fn(),
+  cancelAllScheduledNotificationsAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getAllScheduledNotificationsAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 
 const library = jest.mocked(Notifications);
 

@@ -5,7 +5,7 @@ import type { PdfRenderer } from '../core/ports/pdf-renderer';
 
 /** Android's renderer draws no annotations, so filled form fields and signatures would be missing. */
 async function prepareAndroidDocument(pdfBytes: Uint8Array): Promise<Uint8Array> {
-  const { flattenAnnotations } = await import('./flatten-annotations');
+  const { flattenAnnotations } = await import('../core/import/flatten-annotations');
   // The renderer accepts some damaged files that pdf-lib rejects.
   return flattenAnnotations(pdfBytes).catch(() => pdfBytes);
 }

@@ -14,7 +14,7 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 
-import type { Rectangle } from '../core/geometry/shapes';
+import type { Rectangle } from '../geometry/shapes';
 
 const INVISIBLE_FLAGS = AnnotationFlags.Hidden | AnnotationFlags.NoView;
 
