@@ -13,7 +13,7 @@ import {
 import type { SkiaScope } from './skia-scope';
 
 const DEFAULT_JPEG_QUALITY = 85;
-const WHITE = Float32Array.of(1, 1, 1, 1);
+export const WHITE = Float32Array.of(1, 1, 1, 1);
 const RGBA_FORMAT = { colorType: COLOR_TYPE_RGBA, alphaType: ALPHA_TYPE_UNPREMULTIPLIED };
 export const RGBA_CHANNEL_COUNT = 4;
 

@@ -1,8 +1,15 @@
-import type { SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
 
-import { areEditsEqual, type PageEdits, type PageFilter, type Rotation } from '../documents/page';
+import {
+  areEditsEqual,
+  pageFilterSchema,
+  type PageEdits,
+  type PageFilter,
+  type Rotation,
+} from '../documents/page';
 import { getRectifiedSize } from '../geometry/page-size';
-import { FULL_FRAME_CORNERS, type Quadrilateral } from '../geometry/shapes';
+import { getMaxCornerDistance } from '../geometry/quadrilateral';
+import { FULL_FRAME_CORNERS, type Quadrilateral, type Size } from '../geometry/shapes';
 import type { Skia } from '../ports/skia';
 import { createFilterPaint } from './filters';
 import { fitSize } from './image-size';
@@ -13,16 +20,20 @@ import {
   getImageSize,
   readRgbaPixels,
   resizeImage,
+  WHITE,
   type EncodedImage,
 } from './images';
 import { estimateLighting, LIGHTING_LONG_EDGE_PX, type Lighting } from './lighting';
 import { splitChannels } from './plane';
 import { createPerspectiveShader, createShaderPaint } from './shaders';
+import { CLIP_OPERATION_DIFFERENCE } from './skia-constants';
 import { runWithSkia, type SkiaScope } from './skia-scope';
 
 export const MAX_PAGE_LONG_EDGE_PX = 3000;
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const THUMBNAIL_QUALITY = 80;
+/** An ID-1 card has a corner radius of 3.18 mm and a short side of 53.98 mm. */
+const CARD_CORNER_RADIUS_FRACTION = 3.18 / 53.98;
 
 /** The edits that leave a source image as it is. */
 export const IDENTITY_EDITS: PageEdits = {
@@ -33,15 +44,29 @@ export const IDENTITY_EDITS: PageEdits = {
 
 type DrawPage = (filter: PageFilter, rotation: Rotation, maxLongEdgePx: number) => SkImage;
 
+/** Whitens the table that shows outside a card's rounded corners. */
+function eraseCardCorners(canvas: SkCanvas, size: Size): void {
+  const radius = CARD_CORNER_RADIUS_FRACTION * Math.min(size.width, size.height);
+  canvas.clipRRect(
+    { rect: { x: 0, y: 0, ...size }, rx: radius, ry: radius },
+    CLIP_OPERATION_DIFFERENCE,
+    true,
+  );
+  canvas.drawColor(WHITE);
+}
+
 /** Decodes the source once, and estimates its lighting at most once, for any number of drawings. */
 function preparePage(scope: SkiaScope, sourceBytes: Uint8Array, corners: Quadrilateral): DrawPage {
   const source = decodeImage(scope, sourceBytes);
   const fullSize = getRectifiedSize(corners, getImageSize(source));
+  const isCropped = getMaxCornerDistance(corners, FULL_FRAME_CORNERS) > 0;
   let lighting: Lighting | undefined;
 
-  function measureLighting(): Lighting {
+  function getLighting(): Lighting {
+    if (lighting !== undefined) return lighting;
     const image = drawPage('original', 0, LIGHTING_LONG_EDGE_PX);
-    return estimateLighting(splitChannels(readRgbaPixels(image), getImageSize(image)));
+    lighting = estimateLighting(splitChannels(readRgbaPixels(image), getImageSize(image)));
+    return lighting;
   }
 
   function drawPage(filter: PageFilter, rotation: Rotation, maxLongEdgePx: number): SkImage {
@@ -50,8 +75,12 @@ function preparePage(scope: SkiaScope, sourceBytes: Uint8Array, corners: Quadril
     const paint =
       filter === 'original'
         ? createShaderPaint(scope, shader)
-        : createFilterPaint(scope, { shader, size }, filter, (lighting ??= measureLighting()));
-    return drawRotatedImage(scope, size, rotation, (canvas) => canvas.drawPaint(paint));
+        : createFilterPaint(scope, { shader, size }, filter, getLighting());
+    const isCroppedCard = filter !== 'original' && isCropped && getLighting().material !== 'paper';
+    return drawRotatedImage(scope, size, rotation, (canvas) => {
+      canvas.drawPaint(paint);
+      if (isCroppedCard) eraseCardCorners(canvas, size);
+    });
   }
 
   return drawPage;
@@ -75,17 +104,13 @@ export function renderFilterVariants(
   sourceBytes: Uint8Array,
   corners: Quadrilateral,
   maxLongEdgePx: number,
-): Record<PageFilter, EncodedImage> {
+): (EncodedImage & { filter: PageFilter })[] {
   return runWithSkia(skia, (scope) => {
     const drawPage = preparePage(scope, sourceBytes, corners);
-    const renderVariant = (filter: PageFilter): EncodedImage =>
-      encodeJpeg(drawPage(filter, 0, maxLongEdgePx));
-    return {
-      original: renderVariant('original'),
-      enhanced: renderVariant('enhanced'),
-      grayscale: renderVariant('grayscale'),
-      blackAndWhite: renderVariant('blackAndWhite'),
-    };
+    return pageFilterSchema.options.map((filter) => ({
+      filter,
+      ...encodeJpeg(drawPage(filter, 0, maxLongEdgePx)),
+    }));
   });
 }
 

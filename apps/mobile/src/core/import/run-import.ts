@@ -114,6 +114,7 @@ export async function runImport(
     try {
       if (delegate.signal?.aborted || !(await importFile(context, file))) return;
     } catch (error) {
+      if (delegate.signal?.aborted) return;
       if (!(error instanceof ImportError || error instanceof ImageDecodeError)) throw error;
       const code = error instanceof ImportError ? error.code : 'malformedFile';
       job.failures.push({ fileName: file.name, code });

@@ -8,7 +8,7 @@ import { insertPage, listPages } from '../documents/page-repository';
 import type { Clock } from '../ports/clock';
 import type { SqlReader, Transaction } from '../vault/sql';
 import type { Vault } from '../vault/vault';
-import { listDraftPages } from './draft-pages';
+import { listDraftPages, type DraftPage } from './draft-pages';
 
 const draftSchema = z.object({
   id: z.string(),
@@ -20,6 +20,12 @@ const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
+export interface DraftContent extends Draft {
+  readonly pages: readonly DraftPage[];
+  /** Whether discarding the draft would lose a page or an edit. */
+  readonly hasChanges: boolean;
+}
+
 const SELECT_DRAFTS_SQL =
   'SELECT id, document_id AS documentId, title, created_at AS createdAt FROM drafts';
 
@@ -28,7 +34,10 @@ export function findDraft(reader: SqlReader, draftId: string): Promise<Draft | n
 }
 
 export function getDefaultTitle(clock: Clock): string {
-  const now = DateTime.fromMillis(clock.getEpochMs(), { zone: clock.getTimeZone(), locale: 'en' });
+  const now = DateTime.fromMillis(clock.getEpochMs(), {
+    zone: clock.getTimeZone(),
+    locale: 'en-US',
+  });
   return `Scan ${now.toFormat('yyyy-MM-dd HH:mm')}`;
 }
 
@@ -85,30 +94,39 @@ export function startEditDraft(vault: Vault, documentId: string): Promise<string
   });
 }
 
-export function deleteDraft(transaction: Transaction, draftId: string): Promise<void> {
-  return transaction.execute('DELETE FROM drafts WHERE id = ?', [draftId]);
+/** Deletes the draft, its pages, and the unsaved form input whose key contains its id. */
+export async function deleteDraft(transaction: Transaction, draftId: string): Promise<void> {
+  await transaction.execute('DELETE FROM drafts WHERE id = ?', [draftId]);
+  await transaction.execute('DELETE FROM form_drafts WHERE instr(key, ?)', [draftId]);
 }
 
 export function discardDraft(vault: Vault, draftId: string): Promise<void> {
   return vault.runTransaction((transaction) => deleteDraft(transaction, draftId));
 }
 
-/** Returns whether discarding `draft` would lose a page or an edit. */
-export async function hasDraftChanges(reader: SqlReader, draft: Draft): Promise<boolean> {
+async function loadDraftContent(reader: SqlReader, draft: Draft): Promise<DraftContent> {
   const { documentId } = draft;
-  const draftPages = await listDraftPages(reader, draft.id);
+  const pages = await listDraftPages(reader, draft.id);
   const savedPages = documentId === null ? [] : await listPages(reader, { documentId });
-  return (
-    draftPages.length !== savedPages.length ||
-    draftPages.some(({ blobs, edits }, index) => {
+  const hasChanges =
+    pages.length !== savedPages.length ||
+    pages.some(({ blobs, edits }, index) => {
       const savedPage = savedPages[index];
       return savedPage?.blobs.source.hash !== blobs.source.hash || !areEditsEqual(savedPage, edits);
-    })
-  );
+    });
+  return { ...draft, pages, hasChanges };
+}
+
+export async function findDraftContent(
+  reader: SqlReader,
+  draftId: string,
+): Promise<DraftContent | null> {
+  const draft = await findDraft(reader, draftId);
+  return draft === null ? null : loadDraftContent(reader, draft);
 }
 
 /** Returns the newest draft that has changes, except drafts of documents in Trash. */
-export async function findUnfinishedDraft(reader: SqlReader): Promise<Draft | null> {
+export async function findUnfinishedDraft(reader: SqlReader): Promise<DraftContent | null> {
   const drafts = await reader.queryRows(
     draftSchema,
     `${SELECT_DRAFTS_SQL}
@@ -116,7 +134,8 @@ export async function findUnfinishedDraft(reader: SqlReader): Promise<Draft | nu
      ORDER BY created_at DESC, rowid DESC`,
   );
   for (const draft of drafts) {
-    if (await hasDraftChanges(reader, draft)) return draft;
+    const content = await loadDraftContent(reader, draft);
+    if (content.hasChanges) return content;
   }
   return null;
 }

@@ -8,7 +8,7 @@ import { transcodeImage } from '../imaging/transcode-image';
 import type { Vault } from '../vault/vault';
 import { detectCrop } from './default-edits';
 
-function readSource(vault: Vault, page: Page): Promise<Uint8Array> {
+export function readSource(vault: Vault, page: Page): Promise<Uint8Array> {
   return vault.blobs.readBlob('source', page.blobs.source.hash);
 }
 

@@ -3,21 +3,22 @@ import { listPages, setPageOrder, updatePageRendering } from '../documents/page-
 import { resetPageOcr } from '../ocr/ocr-repository';
 import type { Vault } from '../vault/vault';
 import { listDraftPages, type DraftPage } from './draft-pages';
+import { readSource } from './page-source';
 import { writeRenderedPage } from './write-page';
 
-export interface Progress {
+export interface RenderProgress {
   readonly completedCount: number;
   readonly totalCount: number;
 }
 
-export interface ProgressOptions {
-  readonly onProgress?: (progress: Progress) => void;
+interface RenderOptions {
+  readonly onProgress?: (progress: RenderProgress) => void;
   /** Stops the operation before its next page. */
   readonly signal?: AbortSignal;
 }
 
 async function renderPendingEdits(vault: Vault, page: DraftPage): Promise<void> {
-  const sourceBytes = await vault.blobs.readBlob('source', page.blobs.source.hash);
+  const sourceBytes = await readSource(vault, page);
   await vault.blobs.runWithLease(async (lease) => {
     const source = { bytes: sourceBytes, blob: page.blobs.source };
     const rendering = await writeRenderedPage(vault, lease, source, page.edits);
@@ -51,7 +52,7 @@ function purgeDeletedPages(vault: Vault, draftId: string): Promise<void> {
 export async function renderDraft(
   vault: Vault,
   draftId: string,
-  { onProgress, signal }: ProgressOptions = {},
+  { onProgress, signal }: RenderOptions = {},
 ): Promise<void> {
   const pages = await listDraftPages(vault.database, draftId);
   const editedPages = pages.filter((page) => !areEditsEqual(page, page.edits));

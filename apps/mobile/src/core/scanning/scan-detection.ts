@@ -22,10 +22,11 @@ const OUTLINE_MARGIN_FRACTION = 0.02;
 const FLAT_LEVEL_COUNT = 3;
 /** Lens falloff and noise spread even a plain table over many levels. */
 const MIN_FLAT_FRACTION = 0.42;
+const MIN_WHITE_LUMA = 240;
 const MIN_PAPER_LUMA_RATIO = 0.93;
-const MIN_PAPER_FRACTION = 0.45;
-const MAX_INK_LUMA_RATIO = 0.85;
-const MIN_INK_FRACTION = 0.004;
+const MIN_PAPER_FRACTION = 0.6;
+const MIN_TEXT_CONTRAST = 25;
+const MIN_TEXT_FRACTION = 0.003;
 
 /** Returns a mask that is 1 inside the convex `corners`, which are fractions of the plane's size. */
 function fillQuadrilateral(plane: Plane, corners: Quadrilateral): Uint8ClampedArray {
@@ -55,7 +56,7 @@ function getFlatFraction(values: Uint8ClampedArray): number {
 
 /**
  * Returns whether the detected `corners` outline a box within a flatbed scan or a screenshot, and not a
- * page on a table. The box's surroundings are then digitally flat, or are more paper with text on it.
+ * page on a table. The box's surroundings are then pure white, or have text on paper or a flat color.
  */
 export function isScanOrScreenshot(
   scope: SkiaScope,
@@ -69,21 +70,18 @@ export function isScanOrScreenshot(
   const isOutside = (_value: number, index: number): boolean => boxMask[index] === 0;
 
   const outsideLuma = luma.values.filter(isOutside);
-  if (outsideLuma.length === 0 || getFlatFraction(outsideLuma) > MIN_FLAT_FRACTION) return true;
+  if (outsideLuma.length === 0) return true;
+  const outsideBackground = background.filter(isOutside);
+  const boxBackground = background.filter((value, index) => !isOutside(value, index));
+  const textPixels = outsideBackground.filter(
+    (level, index) => level - outsideLuma[index]! > MIN_TEXT_CONTRAST,
+  );
 
-  const boxLevel = getPercentile(
-    background.filter((value, index) => !isOutside(value, index)),
-    0.5,
-  );
-  let paperCount = 0;
-  let inkCount = 0;
-  background.filter(isOutside).forEach((level, index) => {
-    if (level < MIN_PAPER_LUMA_RATIO * boxLevel) return;
-    paperCount++;
-    if (outsideLuma[index]! < MAX_INK_LUMA_RATIO * level) inkCount++;
-  });
-  return (
-    paperCount > MIN_PAPER_FRACTION * outsideLuma.length &&
-    inkCount > MIN_INK_FRACTION * outsideLuma.length
-  );
+  const hasText = textPixels.length > MIN_TEXT_FRACTION * outsideLuma.length;
+  const isFlat = getFlatFraction(outsideLuma) > MIN_FLAT_FRACTION;
+  const isWhite = getPercentile(outsideLuma, 0.5) >= MIN_WHITE_LUMA;
+  const isPaper =
+    getPercentile(outsideBackground, 1 - MIN_PAPER_FRACTION) >
+    MIN_PAPER_LUMA_RATIO * getPercentile(boxBackground, 0.5);
+  return hasText ? isFlat || isPaper : isFlat && isWhite;
 }

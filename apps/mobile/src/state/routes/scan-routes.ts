@@ -3,6 +3,6 @@ export type ScanRoutes = {
   Capture: { draftId?: string; replacedPageId?: string };
   /** Opens a picker and imports its files, into `draftId` if it is set. */
   Import: { source: 'photos' | 'files'; draftId?: string };
-  PageEditor: { draftId: string };
+  PageEditor: { draftId: string; pageIndex?: number };
   Crop: { pageId: string };
 };
