@@ -27,7 +27,10 @@ import {
 } from '@paperlatch/mobile/test/fakes/recording-fakes';
 import { uint8ArrayToBase64 } from 'uint8array-extras';
 
-import { createBrowserBackupService } from './stand-ins/browser-backup-service';
+import {
+  createBrowserBackupService,
+  type BrowserBackupService,
+} from './stand-ins/browser-backup-service';
 import { BrowserCameraView } from './stand-ins/browser-camera-view';
 import { createBrowserClock, type BrowserClock } from './stand-ins/browser-clock';
 import { createBrowserDatabase } from './stand-ins/browser-database';
@@ -43,6 +46,7 @@ import { loadWasmPorts } from './stand-ins/wasm-ports';
 
 export interface PreviewPlatform extends Platform {
   readonly appLifecycle: FakeAppLifecycle;
+  readonly backupService: BrowserBackupService;
   readonly biometrics: FakeBiometrics;
   readonly camera: Platform['camera'] & { readonly permission: FakePermission };
   readonly clock: BrowserClock;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { PreviewControls } from '../preview-controls';
 import type { PreviewPlatform } from '../preview-platform';
+import { BackupControls } from './backup-controls';
 import { CameraControls } from './camera-controls';
 import { DeviceControls } from './device-controls';
 import { NotificationList } from './notification-list';
@@ -50,6 +51,7 @@ export function ControlPanel({ platform, controls }: ControlPanelProps): ReactNo
       </section>
       <CameraControls />
       <DeviceControls platform={platform} />
+      <BackupControls service={platform.backupService} />
       <NotificationList scheduler={platform.notificationScheduler} />
     </div>
   );

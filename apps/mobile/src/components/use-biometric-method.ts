@@ -34,6 +34,6 @@ export function useBiometricMethod(): BiometricMethod | null {
   return {
     title: t(`biometrics.titles.${kind}`),
     name: t(`biometrics.names.${kind}`),
-    icon: kind === 'faceId' || kind === 'face' ? 'happy-outline' : 'finger-print-outline',
+    icon: kind === 'faceId' || kind === 'face' ? 'face-scan' : 'finger-print-outline',
   };
 }

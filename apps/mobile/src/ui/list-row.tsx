@@ -18,6 +18,7 @@ export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   readonly titleColor?: ColorName;
   readonly subtitleColor?: ColorName;
   readonly titleLineCount?: number;
+  readonly subtitleLineCount?: number;
 }
 
 /** A row of a card. It is pressable if it has `onPress`. */
@@ -32,6 +33,7 @@ export function ListRow({
   titleColor,
   subtitleColor = 'secondary',
   titleLineCount,
+  subtitleLineCount,
   style,
   ...touchableProps
 }: ListRowProps): ReactNode {
@@ -45,7 +47,7 @@ export function ListRow({
             {title}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="secondary" color={subtitleColor}>
+            <Text variant="secondary" color={subtitleColor} numberOfLines={subtitleLineCount}>
               {subtitle}
             </Text>
           )}

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { Text } from './text';
 import { sizes, spacing } from './theme';
+
+const MAX_FONT_SCALE_FOR_BACK_LABEL = 1.3;
 
 interface NavigationBarProps {
   readonly title?: string;
@@ -42,7 +44,8 @@ interface BackButtonProps {
 
 export function BackButton({ onPress, label }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
-  if (label === undefined)
+  const { fontScale } = useWindowDimensions();
+  if (label === undefined || fontScale > MAX_FONT_SCALE_FOR_BACK_LABEL)
     return <IconButton icon="chevron-back" label={t('back')} onPress={onPress} />;
   return (
     <Button

@@ -3,6 +3,7 @@ import {
   createContext,
   use,
   useEffect,
+  useId,
   useState,
   type Dispatch,
   type ReactNode,
@@ -10,36 +11,42 @@ import {
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const SetOpenSheetCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+/** The ids of the open sheets, from bottom to top. */
+const OpenSheetIdsContext = createContext<readonly string[]>([]);
+const SetOpenSheetIdsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
 
-/** Renders the sheets of `children` above them, and hides `children` from screen readers meanwhile. */
+/** Renders the sheets of `children` above them. */
 export function SheetHost({ children }: { readonly children: ReactNode }): ReactNode {
-  const [openSheetCount, setOpenSheetCount] = useState(0);
-  const isCovered = openSheetCount > 0;
+  const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
+  const isCovered = openSheetIds.length > 0;
   return (
-    <SetOpenSheetCountContext value={setOpenSheetCount}>
-      <PortalProvider>
-        <View
-          collapsable={false}
-          accessibilityElementsHidden={isCovered}
-          importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
-          style={styles.content}
-        >
-          {children}
-        </View>
-      </PortalProvider>
-    </SetOpenSheetCountContext>
+    <SetOpenSheetIdsContext value={setOpenSheetIds}>
+      <OpenSheetIdsContext value={openSheetIds}>
+        <PortalProvider>
+          <View
+            collapsable={false}
+            accessibilityElementsHidden={isCovered}
+            importantForAccessibility={isCovered ? 'no-hide-descendants' : 'auto'}
+            style={styles.content}
+          >
+            {children}
+          </View>
+        </PortalProvider>
+      </OpenSheetIdsContext>
+    </SetOpenSheetIdsContext>
   );
 }
 
-/** Registers a sheet with the nearest `SheetHost` while `isOpen`. */
-export function useSheetRegistration(isOpen: boolean): void {
-  const setOpenSheetCount = use(SetOpenSheetCountContext);
+/** Registers a sheet with the nearest `SheetHost` while `isOpen`, and reports whether another covers it. */
+export function useSheetRegistration(isOpen: boolean): { isCovered: boolean } {
+  const sheetId = useId();
+  const setOpenSheetIds = use(SetOpenSheetIdsContext);
   useEffect(() => {
     if (!isOpen) return undefined;
-    setOpenSheetCount?.((count) => count + 1);
-    return () => setOpenSheetCount?.((count) => count - 1);
-  }, [isOpen, setOpenSheetCount]);
+    setOpenSheetIds?.((ids) => [...ids, sheetId]);
+    return () => setOpenSheetIds?.((ids) => ids.filter((id) => id !== sheetId));
+  }, [isOpen, sheetId, setOpenSheetIds]);
+  return { isCovered: use(OpenSheetIdsContext).slice(0, -1).includes(sheetId) };
 }
 
 const styles = StyleSheet.create({ content: { flex: 1 } });

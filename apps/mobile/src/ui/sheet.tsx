@@ -57,7 +57,7 @@ function SheetSurface({
     if (isOpen) onClose();
   };
 
-  useSheetRegistration(isOpen);
+  const { isCovered } = useSheetRegistration(isOpen);
   useBackHandler(isOpen, onClose);
   useEffect(() => {
     if (!isOpen) sheetRef.current?.close();
@@ -66,8 +66,8 @@ function SheetSurface({
   return (
     <View
       role="dialog"
-      aria-modal={isOpen}
-      aria-hidden={!isOpen}
+      aria-modal={isOpen && !isCovered}
+      aria-hidden={!isOpen || isCovered}
       aria-label={title}
       onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, !isOpen && styles.closing]}
