@@ -91,14 +91,19 @@ test('a pinch enlarges the full-screen page', async ({ page }) => {
   await expect.poll(() => getWidth(image)).toBeGreaterThan(2 * fittedWidth);
 });
 
-test('the carousel shows the page at which the full-screen viewer closed', async ({ page }) => {
+test('dragging the full-screen page down returns to that page in the carousel', async ({
+  page,
+}) => {
   await addSampleDocuments(page, ['Tenancy agreement']);
   await getDocumentRow(page, 'Tenancy agreement').first().click();
   await getButton(page, 'Open page 1').click();
   await getButton(page, 'Go to page 4').click();
   await expect(page.getByRole('heading', { name: 'Page 4 of 5' })).toBeVisible();
 
-  await getButton(page, 'Close').click();
+  await page.mouse.move(195, 300);
+  await page.mouse.down();
+  await page.mouse.move(195, 600, { steps: 20 });
+  await page.mouse.up();
 
   await expect(getButton(page, 'Open page 4')).toBeInViewport({ ratio: 0.99 });
 });

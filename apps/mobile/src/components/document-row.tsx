@@ -13,6 +13,7 @@ import { CheckIndicator } from '../ui/check-indicator';
 import { createStylesHook } from '../ui/create-styles-hook';
 import { Icon } from '../ui/icon';
 import { ListRow } from '../ui/list-row';
+import { spacing } from '../ui/theme';
 import { DeadlineBadge } from './deadline-badge';
 import { DocumentThumbnail } from './document-thumbnail';
 
@@ -26,6 +27,27 @@ interface DocumentRowProps {
   readonly onPress: () => void;
   /** Called for a long press and for the equivalent accessibility action. */
   readonly onSelect?: () => void;
+}
+
+interface StatusIndicatorsProps {
+  readonly document: DocumentSummary;
+  readonly isExpired: boolean;
+}
+
+function StatusIndicators({ document, isExpired }: StatusIndicatorsProps): ReactNode {
+  const { t } = useTranslation(['library', 'common']);
+  const { expiryDate, isStarred } = document;
+  return (
+    <View style={useStyles().indicators}>
+      {isExpired && <Badge tone="danger" label={t('row.expiredBadge')} />}
+      {!isExpired && expiryDate !== null && <DeadlineBadge date={expiryDate} />}
+      {isStarred && (
+        <View role="img" aria-label={t('common:starred')}>
+          <Icon name="star" size={16} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 export function DocumentRow({
@@ -73,17 +95,7 @@ export function DocumentRow({
           <DocumentThumbnail hash={document.thumbnailHash} />
         </>
       }
-      trailing={
-        <>
-          {isExpired && <Badge tone="danger" label={t('row.expiredBadge')} />}
-          {!isExpired && expiryDate !== null && <DeadlineBadge date={expiryDate} />}
-          {document.isStarred && (
-            <View role="img" aria-label={t('common:starred')}>
-              <Icon name="star" size={16} />
-            </View>
-          )}
-        </>
-      }
+      trailing={<StatusIndicators document={document} isExpired={isExpired} />}
       onPress={onPress}
       onLongPress={onSelect}
       style={isSelected && styles.selected}
@@ -91,4 +103,7 @@ export function DocumentRow({
   );
 }
 
-const useStyles = createStylesHook((colors) => ({ selected: { backgroundColor: colors.fill } }));
+const useStyles = createStylesHook((colors) => ({
+  selected: { backgroundColor: colors.fill },
+  indicators: { alignItems: 'flex-end', gap: spacing.xs },
+}));

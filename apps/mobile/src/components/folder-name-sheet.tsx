@@ -40,6 +40,7 @@ function FolderNameForm({ currentName, onSubmit, onClose }: FolderNameFormProps)
         <TextField
           autoFocus
           label={t('folders.name')}
+          placeholder={t('folders.namePlaceholder')}
           value={name}
           error={errorMessage}
           returnKeyType="done"

@@ -75,14 +75,16 @@ export function DetailsCard({ document }: { readonly document: Document }): Reac
   const { docType, docNumber, expiryDate, issueDate, deletedAt } = document;
   const notes = document.notes.trim();
   const hasFields = [docNumber, expiryDate, issueDate, notes].some(Boolean);
-  if (!hasFields && deletedAt !== null) return null;
   return (
     <ListCard>
       {docNumber !== null && <NumberRow label={t(`numberLabels.${docType}`)} value={docNumber} />}
       {expiryDate !== null && <ExpiryRow date={expiryDate} />}
       {issueDate !== null && <FieldRow label={t('issued')} value={formatFullDate(issueDate)} />}
       {notes !== '' && <FieldRow isSelectable label={t('notes')} value={notes} />}
-      {!hasFields && (
+      {!hasFields && deletedAt !== null && (
+        <ListRow title={t('noDetails')} titleColor="secondary" />
+      )}
+      {!hasFields && deletedAt === null && (
         <ListRow
           hasChevron
           title={t('addDetails')}

@@ -18,12 +18,14 @@ import { useDocumentWithPages } from './use-document-with-pages';
 /** Shows a document. One that is in Trash is read-only. */
 export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>): ReactNode {
   const { t } = useTranslation('document');
-  const { documentId, pageIndex = 0, highlightsSearchTerms = false } = route.params;
+  const { documentId, highlightsSearchTerms = false } = route.params;
   const query = useDocumentWithPages(documentId);
   const document = query.data?.document ?? null;
   const isEditable = document !== null && document.deletedAt === null;
   const isTrashed = document !== null && document.deletedAt !== null;
-  const openViewer = (): void => navigation.navigate('PageViewer', route.params);
+  // An edit can remove the page that the route refers to.
+  const pageIndex = Math.min(route.params.pageIndex ?? 0, (document?.pageCount ?? 1) - 1);
+  const openViewer = (): void => navigation.navigate('PageViewer', { ...route.params, pageIndex });
 
   function renderContent(pages: readonly Page[]): ReactNode {
     if (document === null) {
@@ -40,7 +42,7 @@ export function DocumentScreen({ navigation, route }: ScreenProps<'Document'>): 
         {document.deletedAt !== null && <TrashBanner deletedAt={document.deletedAt} />}
         <PageCarousel
           pages={pages}
-          pageIndex={Math.min(pageIndex, pages.length - 1)}
+          pageIndex={pageIndex}
           highlightsSearchTerms={highlightsSearchTerms}
           onPageIndexChange={(index) => navigation.setParams({ pageIndex: index })}
           onOpenPage={openViewer}

@@ -54,6 +54,12 @@ export function DocumentBrowser({
   const isTopLevel = scope === 'all';
   const openSortSheet = (): void => setIsSortSheetOpen(true);
   const endSelection = (): void => setSelectedIds(null);
+  const sortLabel = t(`sort.labels.${sortOrder}`);
+  const sortAction = {
+    label: sortLabel,
+    accessibilityLabel: t('sort.current', { label: sortLabel }),
+    onPress: openSortSheet,
+  };
 
   function toggleSelection(documentId: string): void {
     const nextIds = new Set(selectedIds);
@@ -126,10 +132,7 @@ export function DocumentBrowser({
           <View style={styles.section}>
             <FolderLinksCard links={folderLinks} isDisabled={isSelecting} />
           </View>
-          <SectionHeader
-            title={t(isTopLevel ? 'allDocuments' : 'documents')}
-            action={{ label: t(`sort.labels.${sortOrder}`), onPress: openSortSheet }}
-          />
+          <SectionHeader title={t(isTopLevel ? 'allDocuments' : 'documents')} action={sortAction} />
         </>
       )}
     </>

@@ -22,6 +22,7 @@ export function FolderMenuButton({ folder }: { readonly folder: Folder }): React
   const closeSheet = (): void => setOpenSheet(null);
   const deleteAction = useAsyncAction(async () => {
     await deleteFolder(vault, id).finally(closeSheet);
+    if (vault.lockSignal.aborted) return;
     showSnackbar({ message: t('folders.deleted', { name }) });
     navigation.goBack();
   });
