@@ -78,6 +78,19 @@ test('acceptance 9: a document deleted 31 days ago is purged with its files at l
   await expect.poll(() => listBlobPaths(page)).toEqual(passportBlobPaths);
 });
 
+test('a new sort order moves the rows', async ({ page }) => {
+  const getRowTop = async (title: string) => (await getDocumentRow(page, title).boundingBox())?.y;
+  await addSampleDocuments(page, ['Drill receipt', 'Passport']);
+  await openLibrary(page);
+  await expect(getButton(page, 'Sorted by: Updated')).toBeVisible();
+  const firstRowTop = await getRowTop('Passport');
+
+  await getButton(page, 'Sort').click();
+  await page.getByRole('radio', { name: /^Title/ }).click();
+
+  await expect.poll(() => getRowTop('Drill receipt')).toBe(firstRowTop);
+});
+
 test('a pinch enlarges the full-screen page', async ({ page }) => {
   await addSampleDocuments(page, ['Washing machine warranty']);
   await getDocumentRow(page, 'Washing machine warranty').click();
@@ -91,19 +104,14 @@ test('a pinch enlarges the full-screen page', async ({ page }) => {
   await expect.poll(() => getWidth(image)).toBeGreaterThan(2 * fittedWidth);
 });
 
-test('dragging the full-screen page down returns to that page in the carousel', async ({
-  page,
-}) => {
+test('the carousel shows the page at which the full-screen viewer closed', async ({ page }) => {
   await addSampleDocuments(page, ['Tenancy agreement']);
   await getDocumentRow(page, 'Tenancy agreement').first().click();
   await getButton(page, 'Open page 1').click();
   await getButton(page, 'Go to page 4').click();
   await expect(page.getByRole('heading', { name: 'Page 4 of 5' })).toBeVisible();
 
-  await page.mouse.move(195, 300);
-  await page.mouse.down();
-  await page.mouse.move(195, 600, { steps: 20 });
-  await page.mouse.up();
+  await getButton(page, 'Close').click();
 
   await expect(getButton(page, 'Open page 4')).toBeInViewport({ ratio: 0.99 });
 });

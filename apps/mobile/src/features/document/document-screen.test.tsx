@@ -1,14 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createTestDevice, renderRoute } from '../../../test/render-route';
+import { findButton, pressButton } from '../../../test/screen-queries';
 import { addTestDocument } from '../../../test/test-documents';
 import { listPages } from '../../core/documents/page-repository';
 import { createFolder } from '../../core/library/folders';
 import { trashDocuments } from '../../core/library/trash';
 import { getBlobPath } from '../../core/vault/vault-paths';
-
-const findButton = (name) => screen.findByRole('button', { name });
-const pressButton = async (name) => fireEvent.press(await findButton(name));
 
 async function createDocumentDevice({ pageCount = 1, ...details } = {}) {
   const device = await createTestDevice();
@@ -79,7 +77,7 @@ test('shows the new folder after a move', async () => {
   await renderDocument(device);
 
   await pressButton('Move');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Household' }));
+  await fireEventAsync.press(await screen.findByRole('radio', { name: 'Household' }));
 
   expect(await screen.findByText('Contract · Household')).toBeOnTheScreen();
 });
