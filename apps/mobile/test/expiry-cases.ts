@@ -16,10 +16,12 @@ const expiryCaseSchema = z.object({
 
 type ExpiryCase = z.infer<typeof expiryCaseSchema>;
 
-/** Reads a file of cases. The default file's cases are synthetic and model-labelled. */
-export function readExpiryCases(
-  path = join(__dirname, 'fixtures/expiry-cases.json'),
-): ExpiryCase[] {
+/** These cases are synthetic and model-labelled. */
+export const EXPIRY_CASE_PATHS = ['expiry-cases.json', 'expiry-variations.json'].map((fileName) =>
+  join(__dirname, 'fixtures', fileName),
+);
+
+export function readExpiryCases(path: string): ExpiryCase[] {
   return z.array(expiryCaseSchema).parse(JSON.parse(readFileSync(path, 'utf8')));
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { documentDetailsSchema, type DocumentDetails } from '../documents/document';
 import { getCaseInsensitiveKey } from '../documents/text-keys';
-import { foldText } from '../suggestions/fold-text';
+import { normalizeText } from '../search/tokenizer';
 
 const MAX_TAG_COMPLETION_COUNT = 12;
 
@@ -21,11 +21,7 @@ export const detailsInputSchema = documentDetailsSchema
 export type DetailsInput = z.infer<typeof detailsInputSchema>;
 
 /** Returns `tags` plus the new ones in the comma-separated `text`, spelled as in `knownTags`. */
-export function appendTags(
-  tags: readonly string[],
-  text: string,
-  knownTags: readonly string[],
-): string[] {
+function appendTags(tags: readonly string[], text: string, knownTags: readonly string[]): string[] {
   const tagsByKey = new Map(tags.map((tag) => [getCaseInsensitiveKey(tag), tag]));
   for (const part of text.split(',')) {
     const tag = part.trim().replace(/\s+/g, ' ');
@@ -46,10 +42,11 @@ export function listTagCompletions(
   knownTags: readonly string[],
 ): string[] {
   const usedKeys = new Set(tags.map(getCaseInsensitiveKey));
-  const prefix = ` ${foldText(text.trim())}`;
+  const prefix = normalizeText(text);
   return knownTags
-    .filter(
-      (tag) => !usedKeys.has(getCaseInsensitiveKey(tag)) && ` ${foldText(tag)}`.includes(prefix),
+    .filter((tag) => !usedKeys.has(getCaseInsensitiveKey(tag)))
+    .filter((tag) =>
+      [tag, ...tag.split(' ')].some((part) => normalizeText(part).startsWith(prefix)),
     )
     .slice(0, MAX_TAG_COMPLETION_COUNT);
 }

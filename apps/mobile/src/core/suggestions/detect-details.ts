@@ -11,7 +11,7 @@ import {
 import { detectDocumentNumber } from './document-number';
 import { detectTitleParts, type TitleParts } from './document-title';
 import { detectDocumentType } from './document-type';
-import { normalizeText } from './fold-text';
+import { normalizeTypography } from './fold-text';
 import { findMachineReadableZones } from './machine-readable-zone';
 
 /** A document names its type, number and issuer near its beginning. Dates can be on any page. */
@@ -41,7 +41,7 @@ function detectIssueDate(
 
 /** Reads a document's details from its OCR text, in time that is linear in the text's length. */
 export function detectDetails(ocrText: string, context: DateContext): DetectedDetails {
-  const text = normalizeText(ocrText);
+  const text = normalizeTypography(ocrText);
   const zones = findMachineReadableZones(text, context.today);
   const analysis = analyzeDates(text, new Set(zones.map(({ expiryDate }) => expiryDate)), context);
   const leadingLines = text

@@ -1,6 +1,6 @@
 import type { DocumentType } from '../documents/document';
 import { findHeading } from './document-type';
-import { splitCells } from './fold-text';
+import { foldText, splitCells } from './fold-text';
 import { listLabeledValues } from './labeled-values';
 import type { MachineReadableZone } from './machine-readable-zone';
 
@@ -17,9 +17,16 @@ const MAX_NAME_WORD_COUNT = 6;
 const PERSON_NAME_PATTERN = /^\p{Lu}[\p{L}' -]{1,39}$/u;
 const ISSUER_NAME_PATTERN = /^(?=.{0,45}[\p{L}&]{3})\p{Lu}[\p{L}&'.,() -]{2,49}$/u;
 /** A greeting, or a logo that OCR has read as a few stray characters. */
-const ISSUER_PREFIX_PATTERN = /^(?:[^\p{L}\d]{1,8}|\p{Ll}{1,2}|Welcome to|WELCOME TO) /u;
+const ISSUER_PREFIX_PATTERN = /^(?:[^\p{L}\d]{1,8} |\p{Ll}{1,2} )?(?:Welcome to |WELCOME TO )?/u;
 /** Decoration, or a company or branch number. */
 const ISSUER_SUFFIX_PATTERN = / (?:[^\p{L}\d]{1,8}|\(\d.{0,20}\)|#\d{1,8})$/u;
+/** A driving licence in the European format labels the surname "1." and the given names "2.". */
+const LICENCE_NAME_PATTERNS = {
+  surname: /(?:^| )1\.? (\D{2,40})(?= |$)/,
+  givenNames: /(?:^| )2\.? (\D{2,40})(?= |$)/,
+};
+
+type NameRole = keyof typeof LICENCE_NAME_PATTERNS;
 
 /** Converts text in capitals to title case, and keeps any other text as it is. */
 function convertToTitleCase(text: string): string {
@@ -38,28 +45,36 @@ function startsWithLabel(text: string): boolean {
   return listLabeledValues([text]).some(({ isAtCellStart }) => isAtCellStart);
 }
 
-/** A driving licence in the European format labels the surname "1." and the given names "2.". */
-function findPrintedName(
-  lines: readonly string[],
-  role: 'surname' | 'givenNames',
-): string | undefined {
-  const fieldPattern =
-    role === 'surname' ? /(?:^| )1\.? (\D{2,40})(?= |$)/ : /(?:^| )2\.? (\D{2,40})(?= |$)/;
+function findPrintedName(lines: readonly string[], role: NameRole): string | undefined {
   return [
     ...listLabeledValues(lines)
       .filter(({ roles }) => roles.includes(role))
       .flatMap(({ textBeside, textBelow }) => [textBeside, textBelow]),
-    ...lines.map((line) => fieldPattern.exec(line)?.[1]?.trim() ?? ''),
+    ...lines.map((line) => LICENCE_NAME_PATTERNS[role].exec(line)?.[1]?.trim() ?? ''),
   ].find((text) => PERSON_NAME_PATTERN.test(text) && !startsWithLabel(text));
+}
+
+/** The machine-readable name is the more reliable one, but only the printed name has its accents. */
+function findName(
+  lines: readonly string[],
+  zone: MachineReadableZone | undefined,
+  role: NameRole,
+): string | undefined {
+  const printedName = findPrintedName(lines, role);
+  const zoneName = zone?.[role] ?? undefined;
+  const getLetters = (name = ''): string => foldText(name).replace(/[^a-z]/g, '');
+  return zoneName === undefined || getLetters(zoneName) === getLetters(printedName)
+    ? printedName
+    : zoneName;
 }
 
 function findHolderName(
   lines: readonly string[],
   zone: MachineReadableZone | undefined,
 ): string | null {
-  const surname = zone?.surname ?? findPrintedName(lines, 'surname');
+  const surname = findName(lines, zone, 'surname');
   if (surname === undefined) return null;
-  const givenNames = zone?.givenNames ?? findPrintedName(lines, 'givenNames') ?? '';
+  const givenNames = findName(lines, zone, 'givenNames') ?? '';
   const [firstName = ''] = givenNames.replace(/^(?:mrs?|ms|miss|dr) /i, '').split(' ');
   return [firstName, surname].map(convertToTitleCase).join(' ').trim();
 }
@@ -68,7 +83,9 @@ function findHolderName(
 function findIssuerName(lines: readonly string[], heading: string | undefined): string | null {
   const name = lines
     .slice(0, ISSUER_LINE_COUNT)
-    .map((line) => splitCells(line).find((cell) => cell.length > 2) ?? '')
+    .map((line) => splitCells(line).filter((cell) => cell.length > 2))
+    // A later line with several cells is a table row.
+    .flatMap((cells, index) => (index === 0 || cells.length === 1 ? cells.slice(0, 1) : []))
     .map((cell) => cell.replace(ISSUER_PREFIX_PATTERN, '').replace(ISSUER_SUFFIX_PATTERN, ''))
     .find(
       (text) =>

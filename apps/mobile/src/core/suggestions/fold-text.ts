@@ -5,7 +5,7 @@ export interface TextSpan {
 }
 
 /** Expands ligatures and full-width forms, and unifies line breaks, dashes and apostrophes. */
-export function normalizeText(text: string): string {
+export function normalizeTypography(text: string): string {
   return text
     // NFKC would turn "1º" into "1o", which reads as 10.
     .replace(/[ºª]/g, '°')

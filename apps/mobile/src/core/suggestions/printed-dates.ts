@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates/calendar-date';
 import type { DateOrder } from '../ports/region';
-import { mergeConfusableLetters, splitList, type TextSpan } from './fold-text';
-import { MONTH_NAMES } from './vocabulary/calendar-words';
+import { DATE_FORMATS, MASK_CHARACTER, MONTHS_BY_NAME } from './date-formats';
+import { mergeConfusableLetters, type TextSpan } from './fold-text';
 
 export interface PrintedDate extends TextSpan {
   /** The date under each field order, or `null` if that reading is impossible. */
@@ -9,9 +9,6 @@ export interface PrintedDate extends TextSpan {
   /** A date without a day reads as the last day of its month. */
   readonly hasDay: boolean;
 }
-
-/** Replaces matched text, so that no later pattern matches a part of it. */
-export const MASK_CHARACTER = '\ufffc';
 
 /** A two-digit year that is further ahead than this belongs to the previous century. */
 const MAX_YEARS_AHEAD = 40;
@@ -22,79 +19,9 @@ const DIGITS_BY_LETTER: Readonly<Record<string, string>> = {
   s: '5',
   b: '8',
 };
-const MISREADING_PATTERNS: Readonly<Record<string, string>> = {
-  i: '[il1]',
-  o: '[o0]',
-  s: '[s5]',
-  v: '[vy]',
-  b: '[b8]',
-  m: '(?:m|rn)',
-};
-const MONTHS_BY_NAME = new Map(
-  MONTH_NAMES.flatMap((names, index) =>
-    splitList(names).map((name) => [mergeConfusableLetters(name), index + 1] as const),
-  ),
-);
-
-// Every quantifier is bounded, so matching takes linear time.
-const DIGIT = '[\\doil|zsb]';
-const TWO_DIGITS = `(\\d\\d|[0-3oil|z]${DIGIT})`;
-/** "Is" and "il" are words, not 15 and 11. After a label, "1 4" is a 14 that OCR has split. */
-const NUMBER = `(\\d\\d|(?!i[sl] )[0-3oil|z]${DIGIT}|(?<=[a-z:] )[0-3] \\d|\\d)`;
-const DAY = `${NUMBER}(?:st|nd|rd|th|er|\\.?°)?`;
-const LONG_YEAR = `((?:[1il]9|[2z][0o])${DIGIT}{2})`;
-const SHORT_YEAR = `(\\d${DIGIT}|${DIGIT}\\d)(?![:%])`;
-const MONTH_NAME = [...MONTHS_BY_NAME.keys()]
-  .join('|')
-  .replace(/[a-z]/g, (letter) => MISREADING_PATTERNS[letter] ?? letter);
-const MONTH = `(${MONTH_NAME})`;
-/** Passports print the month in two languages: "BEA/MAY", "AUG /AOÛT", "10月/OCT". */
-const BILINGUAL_MONTH = `(?:(?: \\d\\d? ?)?[^\\s/\\d]{1,9} ?/ ?)?${MONTH}(?:\\.? ?/ ?[^\\s/\\d]{2,9}| (?:${MONTH_NAME})){0,2}`;
-const SEPARATOR = ' {0,2}[-/.,] {0,2}';
-const GAP = '[-/., ]{0,3}';
-const WRAPPING_GAP = '[-/.,\\s]{0,3}(?:(?:day of|of|del?)\\s)?';
-/** Rejects the remainder of a longer number, or of a date whose day is unreadable. */
-const NO_DAY_BEFORE = '(?<!/|\\b\\d\\d?[.,]|(?:^|\\s)\\d\\S?[- ])';
-
-/** `fields` names the capture groups in order. `a` and `b` are a day and a month in either order. */
-const DATE_FORMATS = [
-  { fields: 'ymd', source: `${LONG_YEAR} ?[年년] ?${NUMBER} ?[月월] ?${NUMBER}` },
-  { fields: 'ymd', source: `(?<!\\d[/.])${LONG_YEAR}[-/.]${NUMBER}[-/.]${NUMBER}(?:t\\d\\d)?` },
-  {
-    fields: 'aby',
-    source: `(?!\\d\\d/\\d\\d ?-)${NUMBER}${SEPARATOR}${NUMBER}(?:${SEPARATOR}| )${LONG_YEAR}`,
-  },
-  { fields: 'aby', source: `${NUMBER} ?/ ?${NUMBER} ?/ ?${SHORT_YEAR}(?!/\\d)` },
-  { fields: 'aby', source: `(?<!\\d\\.)${NUMBER}\\. ?${NUMBER}\\. ?${SHORT_YEAR}(?!\\.\\d)` },
-  { fields: 'aby', source: `(?<!\\d-)${NUMBER}-${NUMBER}-${SHORT_YEAR}(?!-\\d)` },
-  { fields: 'mdy', source: `${MONTH}(?![a-z])${WRAPPING_GAP}${DAY}[-/.,\\s]{1,3}${LONG_YEAR}` },
-  { fields: 'dmy', source: `${DAY}${WRAPPING_GAP}${BILINGUAL_MONTH}${WRAPPING_GAP}${LONG_YEAR}` },
-  { fields: 'dmy', source: `${DAY}${GAP}${BILINGUAL_MONTH}${GAP}'?${SHORT_YEAR}` },
-  { fields: 'ymd', source: `${LONG_YEAR}[-/. ]?${BILINGUAL_MONTH}[-/. ]?${NUMBER}` },
-  { fields: 'aby', source: `${TWO_DIGITS} {1,2}${TWO_DIGITS}[ .]{1,2}${LONG_YEAR}` },
-  {
-    fields: 'ymd',
-    source: `(?<!\\d[-/.])${LONG_YEAR}[-/. ]{1,3}${TWO_DIGITS}[-/. ]{1,3}${TWO_DIGITS}`,
-  },
-  { fields: 'aby', source: '(?<!\\d )([0-3]\\d) ([01]\\d) (\\d\\d)(?![ :]\\d)' },
-  // The start of a range that shares the end's year, as in "1 Jan - 31 Dec 2027", has no reading.
-  {
-    fields: '',
-    source: `(?:(?:${MONTH_NAME}) \\d\\d?|\\d\\d? (?:${MONTH_NAME})|\\d\\d?(?=-))(?= ?- ?${MASK_CHARACTER})`,
-  },
-  { fields: 'ymd', source: '(20\\d\\d)(0[1-9]|1[0-2])([0-3]\\d)' },
-  { fields: 'my', source: `${NO_DAY_BEFORE}${MONTH}${WRAPPING_GAP}${LONG_YEAR}` },
-  { fields: 'my', source: `${NO_DAY_BEFORE}${MONTH}(?:[-/.]| ?')?${SHORT_YEAR}` },
-  { fields: 'my', source: `${NO_DAY_BEFORE}${NUMBER}(?: ?[-/.] ?| )${LONG_YEAR}` },
-  { fields: 'ym', source: `${LONG_YEAR}[-/.]${TWO_DIGITS}(?![-/.]\\S)` },
-  { fields: 'ym', source: `${LONG_YEAR}[-/. ]?${MONTH}` },
-  { fields: 'my', source: `${NO_DAY_BEFORE}${TWO_DIGITS} ?/ ?${SHORT_YEAR}(?! ?/)` },
-  { fields: 'my', source: `(?<!-)(0\\d|1[0-2])-(\\d\\d)(?![-:])` },
-].map(({ fields, source }) => ({
-  fields,
-  // A date can touch its label, as in "EXP03/25/2031", but cannot begin inside a word or a number.
-  pattern: new RegExp(`(?:(?<![a-z\\d])|(?<!\\d)(?=\\d))${source}(?![a-z\\d])`, 'g'),
-}));
+const YEAR_FRAGMENT_PATTERN = /\d[\doil|zsb]|[oil|zsb]\d/g;
+const MAX_LENGTH_BEFORE_YEAR = 26;
+const MAX_LENGTH_AFTER_YEAR = 18;
 
 function parseDigits(text: string): number {
   return Number(
@@ -138,6 +65,21 @@ function getReadings(
   return { DMY: date, MDY: date, YMD: date };
 }
 
+/** Returns the disjoint spans around the numbers that can be a year. Running text has few of them. */
+function listCandidateSpans(foldedText: string): TextSpan[] {
+  const spans: { start: number; end: number }[] = [];
+  for (const { index } of foldedText.matchAll(YEAR_FRAGMENT_PATTERN)) {
+    const span = {
+      start: Math.max(0, index - MAX_LENGTH_BEFORE_YEAR),
+      end: index + MAX_LENGTH_AFTER_YEAR,
+    };
+    const previousSpan = spans.at(-1);
+    if (previousSpan !== undefined && span.start <= previousSpan.end) previousSpan.end = span.end;
+    else spans.push(span);
+  }
+  return spans;
+}
+
 /**
  * Finds everything that has the shape of a date, and masks it in the returned text. An impossible date
  * is included, so that "31/02/2029" is not read as "02/2029".
@@ -147,14 +89,19 @@ export function extractPrintedDates(
   today: CalendarDate,
 ): { dates: PrintedDate[]; maskedText: string } {
   const dates: PrintedDate[] = [];
-  let maskedText = foldedText;
-  for (const { fields, pattern } of DATE_FORMATS) {
-    maskedText = maskedText.replace(pattern, (match, ...groups: string[]) => {
-      const start = Number(groups[fields.length]);
-      const readings = getReadings(fields, groups, today);
-      dates.push({ start, end: start + match.length, readings, hasDay: fields.length === 3 });
-      return MASK_CHARACTER.repeat(match.length);
-    });
+  let maskedText = '';
+  for (const span of listCandidateSpans(foldedText)) {
+    let spanText = foldedText.slice(span.start, span.end);
+    for (const { fields, pattern } of DATE_FORMATS) {
+      spanText = spanText.replace(pattern, (match, ...groups: string[]) => {
+        // The argument after the capture groups is the offset of the match.
+        const start = span.start + Number(groups[fields.length]);
+        const readings = getReadings(fields, groups, today);
+        dates.push({ start, end: start + match.length, readings, hasDay: fields.length === 3 });
+        return MASK_CHARACTER.repeat(match.length);
+      });
+    }
+    maskedText += foldedText.slice(maskedText.length, span.start) + spanText;
   }
-  return { dates, maskedText };
+  return { dates, maskedText: maskedText + foldedText.slice(maskedText.length) };
 }

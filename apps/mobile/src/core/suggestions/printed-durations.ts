@@ -1,7 +1,7 @@
 import type { DurationLikeObject } from 'luxon';
 
+import { MASK_CHARACTER } from './date-formats';
 import { splitList, type TextSpan } from './fold-text';
-import { MASK_CHARACTER } from './printed-dates';
 import {
   DURATION_UNIT_NAMES,
   NUMBER_WORDS,

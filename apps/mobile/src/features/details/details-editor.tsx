@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { DiscardChangesGuard } from '../../components/discard-changes-guard';
+import { NotificationPermissionBanner } from '../../components/notification-permission-banner';
 import { hasDetailsChanges, type DetailsInput } from '../../core/details/details-form';
 import type { DetailsSource } from '../../core/details/details-source';
 import type { PageOwner } from '../../core/documents/page';
@@ -84,6 +85,7 @@ export function DetailsEditor({ owner, source, formDraft }: DetailsEditorProps):
           <DateField form={form} field="expiryDate" />
           {form.canAddReminder && <ReminderField form={form} />}
         </ListCard>
+        {form.canAddReminder && form.values.isReminderRequested && <NotificationPermissionBanner />}
         <ListCard>
           <DetailsTextField form={form} field="notes" multiline scrollEnabled={false} />
         </ListCard>
