@@ -1,42 +1,47 @@
-import { mergeConfusableLetters, splitList } from './fold-text';
+import { splitList } from './fold-text';
 import { MONTH_NAMES } from './vocabulary/calendar-words';
 
 /** Replaces matched text, so that no later pattern matches a part of it. */
 export const MASK_CHARACTER = '\ufffc';
 
 const MISREADING_PATTERNS: Readonly<Record<string, string>> = {
+  a: '[a4]',
+  b: '[b8]',
+  d: '[d0]',
+  e: '[e3]',
+  g: '[g6]',
   i: '[il1]',
+  l: '[il1]',
+  m: '(?:m|rn)',
   o: '[o0]',
   s: '[s5]',
-  v: '[vy]',
-  b: '[b8]',
-  m: '(?:m|rn)',
+  y: '[yv]',
 };
-export const MONTHS_BY_NAME = new Map(
-  MONTH_NAMES.flatMap((names, index) =>
-    splitList(names).map((name) => [mergeConfusableLetters(name), index + 1] as const),
-  ),
+const MONTH_SOURCES = MONTH_NAMES.map((names) =>
+  splitList(names)
+    .join('|')
+    .replace(/[a-z]/g, (letter) => MISREADING_PATTERNS[letter] ?? letter),
 );
+/** Matches the names of each month, in calendar order. */
+export const MONTH_PATTERNS = MONTH_SOURCES.map((source) => new RegExp(`^(?:${source})$`));
 
 // Every quantifier is bounded, so matching takes linear time.
 const DIGIT = '[\\doil|zsb]';
 const TWO_DIGITS = `(\\d\\d|[0-3oil|z]${DIGIT})`;
 /** "Is" and "il" are words, not 15 and 11. After a label, "1 4" is a 14 that OCR has split. */
-const NUMBER = `(\\d\\d|(?!i[sl] )[0-3oil|z]${DIGIT}|(?<=[a-z:] )[0-3] \\d|\\d)`;
+const NUMBER = `(\\d\\d|(?!i[sl] )[0-3oil|z]${DIGIT}|(?<=[a-z:] )[0-3] \\d|(?<![oil])\\d|\\b[il]\\b)`;
 const DAY = `${NUMBER}(?:st|nd|rd|th|er|\\.?°)?`;
 const LONG_YEAR = `((?:[1il]9|[2z][0o])${DIGIT}{2})`;
 const SHORT_YEAR = `(\\d${DIGIT}|${DIGIT}\\d)(?![:%])`;
-const MONTH_NAME = [...MONTHS_BY_NAME.keys()]
-  .join('|')
-  .replace(/[a-z]/g, (letter) => MISREADING_PATTERNS[letter] ?? letter);
+const MONTH_NAME = MONTH_SOURCES.join('|');
 const MONTH = `(${MONTH_NAME})`;
 /** Passports print the month in two languages: "BEA/MAY", "AUG /AOÛT", "10月/OCT". */
 const BILINGUAL_MONTH = `(?:(?: \\d\\d? ?)?[^\\s/\\d]{1,9} ?/ ?)?${MONTH}(?:\\.? ?/ ?[^\\s/\\d]{2,9}| (?:${MONTH_NAME})){0,2}`;
-const SEPARATOR = ' {0,2}[-/.,] {0,2}';
+const SEPARATOR = ' {0,2}[-/.,·|] {0,2}';
 const GAP = '[-/., ]{0,3}';
 const WRAPPING_GAP = '[-/.,\\s]{0,3}(?:(?:day of|of|del?)\\s)?';
 /** Rejects the remainder of a longer number, or of a date whose day is unreadable. */
-const NO_DAY_BEFORE = '(?<!/|\\b\\d\\d?[.,]|(?:^|\\s)\\d\\S?[- ])';
+const NO_DAY_BEFORE = '(?<!/|\\b\\d\\d?[.,]|(?:^|[\\soil])\\d\\S?[- ])';
 
 /** A date can touch its label, as in "EXP03/25/2031", but cannot begin inside a word or a number. */
 const DATE_START = '(?:(?<![a-z\\d])|(?<!\\d)(?=\\d))';
@@ -101,8 +106,9 @@ export const DATE_FORMATS: readonly DateFormat[] = [
   // March 2031, MAR-31
   createFormat('my', NO_DAY_BEFORE, MONTH, WRAPPING_GAP, LONG_YEAR),
   createFormat('my', NO_DAY_BEFORE, MONTH, "(?:[-/.]| ?')?", SHORT_YEAR),
-  // 03/2031, 2031-03, 2031 MAR
-  createFormat('my', NO_DAY_BEFORE, NUMBER, '(?: ?[-/.] ?| )', LONG_YEAR),
+  // 03/2031, 03 2031, 2031-03, 2031 MAR
+  createFormat('my', NO_DAY_BEFORE, NUMBER, ' ?[-/.] ?', LONG_YEAR),
+  createFormat('my', NO_DAY_BEFORE, TWO_DIGITS, ' ', LONG_YEAR),
   createFormat('ym', LONG_YEAR, '[-/.]', TWO_DIGITS, '(?![-/.]\\S)'),
   createFormat('ym', LONG_YEAR, '[-/. ]?', MONTH),
   // 03/31, 03-31

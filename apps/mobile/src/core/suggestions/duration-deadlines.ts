@@ -30,8 +30,8 @@ function takeClause(candidates: readonly Token[], duration: Token): Token[] {
   return candidates.slice(0, endIndex === -1 ? undefined : endIndex);
 }
 
-/** Returns what `duration` limits, from the nearest topic word. Its own line takes precedence. */
-function resolveKind(tokens: readonly Token[], duration: Token): Deadline['kind'] | null {
+/** Returns the nearest word that says what `duration` limits. Its own line takes precedence. */
+function findTopic(tokens: readonly Token[], duration: Token): Token | null {
   const nextIndex = duration.index + 1;
   const tokensBefore = takeClause(
     listPrecedingTokens(tokens, duration, MAX_TOKEN_DISTANCE),
@@ -55,8 +55,7 @@ function resolveKind(tokens: readonly Token[], duration: Token): Deadline['kind'
         getLineDistance(first, duration) - getLineDistance(second, duration) ||
         getDistance(first) - getDistance(second),
     );
-  if (topic === undefined) return null;
-  return hasRole(topic, 'return', 'returnDeadline') ? 'return' : 'expiry';
+  return topic ?? null;
 }
 
 /** Adds each return, warranty or validity period to the date on which it starts. */
@@ -66,6 +65,7 @@ export function computeDurationDeadlines(analysis: DateAnalysis): Deadline[] {
     field,
     date: findLabeledDate(dates, [field]),
   }));
+  const hasPrintedExpiry = dates.some(({ field }) => field === 'expiry');
   const unlabeledDate = findUnlabeledDate(analysis);
 
   function findStartDate({ index }: Token): CalendarDate | null {
@@ -79,9 +79,11 @@ export function computeDurationDeadlines(analysis: DateAnalysis): Deadline[] {
 
   return tokens.flatMap((token) => {
     if (token.duration === undefined) return [];
-    const kind = resolveKind(tokens, token);
+    const topic = findTopic(tokens, token);
     const startDate = findStartDate(token);
-    if (kind === null || startDate === null) return [];
+    if (topic === null || startDate === null) return [];
+    if (hasPrintedExpiry && hasRole(topic, 'validity', 'expiry')) return [];
+    const kind = hasRole(topic, 'return', 'returnDeadline') ? 'return' : 'expiry';
     const date = DateTime.fromISO(startDate, { zone: 'utc' }).plus(token.duration).toISODate();
     return date === null ? [] : { date, kind };
   });

@@ -1,6 +1,9 @@
 import { mergeConfusableLetters, splitList, type TextSpan } from './fold-text';
 
-/** Comma-separated phrases by role. A phrase can have several roles. */
+/**
+ * Comma-separated phrases by role. A phrase can have several roles. Five letters and an asterisk
+ * match any other word with that stem.
+ */
 export type Vocabulary<Role extends string> = Readonly<Partial<Record<Role, string>>>;
 
 /** A vocabulary phrase, or any other single word, which has no roles. */
@@ -8,6 +11,7 @@ export interface Phrase<Role extends string> extends TextSpan {
   readonly roles: readonly Role[];
 }
 
+const STEM_LENGTH = 5;
 /** A line break without a hyphen, a column gap or the punctuation after a label. */
 const PHRASE_BOUNDARY = /(?<!-)\n|[\t:,;]|.{3}/;
 
@@ -22,7 +26,7 @@ export function createPhraseMatcher<Role extends string>(
   const rolesByKey = new Map<string, readonly Role[]>();
   for (const [role, list] of vocabularies.flatMap(Object.entries) as [Role, string][]) {
     for (const phrase of splitList(list)) {
-      const key = mergeConfusableLetters(phrase).replace(/[^a-z\d]/g, '');
+      const key = mergeConfusableLetters(phrase).replace(/[^a-z\d*]/g, '');
       for (let length = 1; length < key.length; length++) {
         if (!rolesByKey.has(key.slice(0, length))) rolesByKey.set(key.slice(0, length), []);
       }
@@ -30,21 +34,31 @@ export function createPhraseMatcher<Role extends string>(
     }
   }
 
-  function matchPhrase(text: string, words: RegExpExecArray[], firstIndex: number): Phrase<Role> {
+  /** Returns the longest phrase that begins at `words[firstIndex]`. */
+  function matchPhrase(
+    text: string,
+    words: RegExpExecArray[],
+    firstIndex: number,
+  ): Phrase<Role> | null {
     const start = words[firstIndex]?.index ?? 0;
-    let phrase: Phrase<Role> = { start, end: start, roles: [] };
+    let phrase: Phrase<Role> | null = null;
     let key = '';
     let end = start;
-    for (let index = firstIndex, word = words[index]; word !== undefined; word = words[++index]) {
-      const gap = text.slice(end, word.index);
-      if (gap !== '' && gap !== ' ' && PHRASE_BOUNDARY.test(gap)) break;
+    for (let index = firstIndex; index < words.length; index++) {
+      const word = words[index];
+      if (word === undefined || PHRASE_BOUNDARY.test(text.slice(end, word.index))) break;
       key += word[0];
       end = word.index + word[0].length;
       const roles = rolesByKey.get(key);
-      if (index === firstIndex || roles?.length) phrase = { start, end, roles: roles ?? [] };
       if (roles === undefined) break;
+      if (roles.length > 0) phrase = { start, end, roles };
     }
     return phrase;
+  }
+
+  function matchStem({ 0: word, index: start }: RegExpExecArray): Phrase<Role> {
+    const roles = rolesByKey.get(`${word.slice(0, STEM_LENGTH)}*`) ?? [];
+    return { start, end: start + word.length, roles };
   }
 
   return (foldedText) => {
@@ -53,7 +67,7 @@ export function createPhraseMatcher<Role extends string>(
     let matchedEnd = 0;
     words.forEach((word, index) => {
       if (word.index < matchedEnd) return;
-      const phrase = matchPhrase(foldedText, words, index);
+      const phrase = matchPhrase(foldedText, words, index) ?? matchStem(word);
       phrases.push(phrase);
       matchedEnd = phrase.end;
     });

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../dates/calendar-date';
 import type { DateOrder } from '../ports/region';
-import { DATE_FORMATS, MASK_CHARACTER, MONTHS_BY_NAME } from './date-formats';
+import { DATE_FORMATS, MASK_CHARACTER, MONTH_PATTERNS } from './date-formats';
 import { mergeConfusableLetters, type TextSpan } from './fold-text';
 
 export interface PrintedDate extends TextSpan {
@@ -39,8 +39,8 @@ export function parseDateFields(
   if (yearText.length === 2) {
     year += 2000 + year > Number(today.slice(0, 4)) + MAX_YEARS_AHEAD ? 1900 : 2000;
   }
-  const monthName = mergeConfusableLetters(monthText).replace('8', 'b').replace('rn', 'm');
-  const month = MONTHS_BY_NAME.get(monthName) ?? parseDigits(monthText);
+  const monthIndex = MONTH_PATTERNS.findIndex((pattern) => pattern.test(monthText));
+  const month = monthIndex === -1 ? parseDigits(monthText) : monthIndex + 1;
   const lastDay = new Date(Date.UTC(year, month, 0)).getUTCDate();
   const day = dayText === undefined ? lastDay : parseDigits(dayText);
   if (year < 1900 || month < 1 || month > 12 || day < 1 || day > lastDay) return null;

@@ -32,15 +32,15 @@ export type DateWordRole =
   | 'filler';
 
 export const ENGLISH_DATE_WORDS: Vocabulary<DateWordRole> = {
-  expiry: `expiry, expiration, expires, expire, expiring, expired, exp, date of expiry, expiry date,
-    date of expiration, expiration date, exp date, expires on, valid until, valid thru, valid till,
-    valid through, valid to, good thru, good through, good until, validity, not valid after,
-    void after, invalid after, use by, used by, use before, not use after, discard after,
-    best before, best by, bbe, redeem by, redeemed by, redeem before, enter before, enter by,
-    not arrive after, renewal date, renewal due, for renewal, next renewal, renews, renew on,
-    renew by, renew before, renewed by, renewed before, last day of cover, last day of coverage,
-    last date to arrive, stay until, must leave, terminates, terminate on, termination date,
-    4b exp`,
+  expiry: `expir*, expiry, expiration, expires, exp, policy renewal, paid through, entry before,
+    last day of stay, date of expiry, expiry date, date of expiration, expiration date, exp date,
+    expires on, valid until, valid thru, valid till, valid through, valid to, good thru,
+    good through, good until, validity, not valid after, void after, invalid after, use by, used by,
+    use before, not use after, discard after, best before, best by, bbe, redeem by, redeemed by,
+    redeem before, enter before, enter by, not arrive after, renewal date, renewal due, for renewal,
+    next renewal, renews, renew on, renew by, renew before, renewed by, renewed before,
+    last day of cover, last day of coverage, last date to arrive, stay until, must leave,
+    terminates, terminate on, termination date, 4b exp`,
   ambiguousExpiry: 'renewal, bb, end date',
   returnDeadline: `return by, return deadline, returns deadline, last day to return,
     last day for return, last day for returns, last return date, last day to exchange`,
@@ -104,11 +104,11 @@ const GERMAN_DATE_WORDS: Vocabulary<DateWordRole> = {
   otherDate: 'geburtstag, geburtsdatum, geboren',
   unrelated: `termin, zahlbar, zahlung, fällig, geschlossen, kündigung, kündigungsfrist,
     unbefristet, auf widerruf`,
-  filler: 'datum, zum, den, der, des, die, das, ist, von, uhr, einschließlich',
+  filler: 'datum, zum, den, der, des, die, das, ist, von, uhr, einschl, einschließlich',
 };
 
 const FRENCH_DATE_WORDS: Vocabulary<DateWordRole> = {
-  expiry: `date d'expiration, expir, expire le, expirant, validité, échéance, péremption,
+  expiry: `date d'expiration, date d'expir, expire le, validité, échéance, péremption,
     utiliser avant, consommer avant, de préférence avant, date limite d'utilisation, dlc`,
   returnDeadline: 'date limite de retour',
   end: "jusqu'au, jusqu'à, jusqu'en, au, fin, termine",
@@ -127,8 +127,8 @@ const FRENCH_DATE_WORDS: Vocabulary<DateWordRole> = {
 };
 
 const SPANISH_DATE_WORDS: Vocabulary<DateWordRole> = {
-  expiry: `válido hasta, caducidad, caduca, vencimiento, vence, venc, vto, expiración, expira,
-    validez, vigencia, consumir antes, preferentemente antes, fecha de renovación`,
+  expiry: `válido hasta, caducidad, caduca, vencimiento, vence, venc, vto, fecha de expiración,
+    expira el, validez, vigencia, consumir antes, preferentemente antes, fecha de renovación`,
   ambiguousExpiry: 'cad',
   returnDeadline: 'fecha límite de devolución',
   end: 'hasta, al, fin, finaliza, finalización, termina',
@@ -167,7 +167,7 @@ const ITALIAN_DATE_WORDS: Vocabulary<DateWordRole> = {
 };
 
 const PORTUGUESE_DATE_WORDS: Vocabulary<DateWordRole> = {
-  expiry: 'válido até, validade, vencimento, expiração, caducidade, vigência',
+  expiry: 'válido até, validade, vencimento, data de expiração, expira em, caducidade, vigência',
   ambiguousExpiry: 'val',
   end: 'até, fim, término',
   issue: 'emissão, expedição',
