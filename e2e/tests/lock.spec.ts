@@ -8,6 +8,7 @@ import {
   setAppState,
 } from '../support/access';
 import { addDocuments, addSampleDocuments, advanceTime } from '../support/controls';
+import { getSamplePath, openFilePicker } from '../support/import';
 import { expect, test } from '../support/preview-test';
 
 function getHeading(page: Page, name: string) {
@@ -101,6 +102,17 @@ test('shows nothing of a document while locked, and returns to its unsaved form'
 
   await enterPin(page);
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Drill receipt, unsaved');
+});
+
+test('keeps a file that is picked after the vault has locked', async ({ page }) => {
+  await addDocuments(page, []);
+  const fileChooser = await openFilePicker(page);
+
+  await leaveAppFor(page, 121_000);
+  await fileChooser.setFiles(getSamplePath('receipt.jpg'));
+  await enterPin(page);
+
+  await expect(page.getByRole('button', { name: 'Rotate' })).toBeVisible();
 });
 
 test('unlocks with the changed PIN after a cold start, on a full disk', async ({ page }) => {

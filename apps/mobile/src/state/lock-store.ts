@@ -21,6 +21,7 @@ import {
 } from '../core/access/lock-state';
 import { verifyPin } from '../core/access/pin';
 import { listReplacedDirectories } from '../core/access/vault-directories';
+import { deleteAccountSession } from '../core/backup/cloud/account-session';
 import type { Ports } from '../core/ports/platform';
 import { openVault } from '../core/vault/open-vault';
 import type { Vault, VaultCredentials } from '../core/vault/vault';
@@ -113,7 +114,7 @@ export async function setUpVault(ports: Ports, options: SetupOptions): Promise<v
   const { pin, autoLockDelaySeconds, biometricPrompt } = options;
   const preferences = { autoLockDelaySeconds, isSwitcherPrivacyEnabled: true };
   // On iOS the session of an uninstalled app survives, and a new vault must not inherit it.
-  await ports.secureStore.deleteItem('paperlatch.backupSession');
+  await deleteAccountSession(ports.secureStore);
   const credentials = await stageEmptyVault(ports);
   const vault = await reloadSettingsAfter(
     ports,

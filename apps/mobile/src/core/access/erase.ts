@@ -1,3 +1,4 @@
+import { deleteAccountSession } from '../backup/cloud/account-session';
 import type { Ports } from '../ports/platform';
 import { VAULTS_DIRECTORY } from '../vault/vault-paths';
 import { ACCESS_RECORD_KEY } from './access-record';
@@ -10,7 +11,7 @@ import { deleteBiometricEntry } from './biometric-unlock';
 export async function completeErase(ports: Ports): Promise<void> {
   const { secureStore } = ports;
   await deleteBiometricEntry(secureStore);
-  await secureStore.deleteItem('paperlatch.backupSession');
+  await deleteAccountSession(secureStore);
   await ports.fileStore.deletePath(VAULTS_DIRECTORY);
   await ports.temporaryFileStore.deleteAllFiles();
   await ports.notificationScheduler.removeAllNotifications();
