@@ -5,7 +5,8 @@ import { scanSamples } from '../support/camera';
 import { expect, test } from '../support/preview-test';
 
 /** The preview loads these from its own server. On a phone they are part of the app or the OS. */
-const STATIC_PATH_PATTERN = /^\/($|(_expo|assets|samples|vendor)\/|favicon\.svg$|.*\.bundle$)/;
+const STATIC_PATH_PATTERN =
+  /^\/($|(_expo|assets|samples|vendor)\/|favicon\.svg$|preview\.css$|.*\.bundle$)/;
 
 function isLocalResource(request: Request, previewOrigin: string) {
   const { protocol, origin, pathname } = new URL(request.url());

@@ -1,5 +1,6 @@
-import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
+import { enterPin, findHeading, pressControl } from '../test/screen-actions';
 import { activateTestVault, createFastKdfCrypto, TEST_PIN, WRONG_PIN } from '../test/test-access';
 import { createTestPlatform, type TestPlatform } from '../test/test-platform';
 import { App } from './app';
@@ -7,6 +8,7 @@ import { ACCESS_RECORD_KEY } from './core/access/access-record';
 import { enableBiometricUnlock } from './core/access/biometric-unlock';
 import { DAY_MS } from './core/dates/calendar-date';
 import type { AppLifecycleState } from './core/ports/app-lifecycle';
+import { showSnackbar } from './state/snackbar-store';
 
 let platform: TestPlatform;
 
@@ -25,29 +27,8 @@ async function createLockedVault({ pin = TEST_PIN, hasBiometrics = false } = {})
   await vault.close();
 }
 
-function findHeading(name: string) {
-  return screen.findByRole('heading', { name });
-}
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
-async function enterPin(pin = TEST_PIN) {
-  await screen.findByLabelText('No digits entered');
-  await waitFor(() => expect(screen.getByLabelText('0')).toBeEnabled());
-  for (const digit of pin) await fireEventAsync.press(screen.getByLabelText(digit));
-}
-
 function setAppState(state: AppLifecycleState) {
   return act(async () => platform.appLifecycle.setState(state));
-}
-
-async function openSettings() {
-  await createLockedVault();
-  await renderApp();
-  await enterPin();
-  await pressControl('Settings', 'tab');
 }
 
 describe('launch', () => {
@@ -166,6 +147,16 @@ describe('lock screen', () => {
     expect(await screen.findAllByTestId('pin-dot')).toHaveLength(6);
   });
 
+  test('drops the message of an action that finishes after the lock', async () => {
+    await createLockedVault();
+    await renderApp();
+    await findHeading('Enter your PIN');
+
+    act(() => showSnackbar({ message: 'Passport moved to Trash' }));
+
+    expect(screen.queryByText(/Passport/)).toBeNull();
+  });
+
   test('prompts for biometrics at launch', async () => {
     await createLockedVault({ hasBiometrics: true });
 
@@ -241,64 +232,5 @@ describe('forgotten PIN', () => {
     await pressControl('Erase vault');
 
     expect(await screen.findByText('Get started')).toBeOnTheScreen();
-  });
-});
-
-describe('settings', () => {
-  beforeEach(openSettings);
-
-  test('turns biometrics on only after the PIN', async () => {
-    await pressControl('Face ID', 'switch');
-    expect(platform.secureStore.authenticatedItems.size).toBe(0);
-
-    await enterPin();
-
-    expect(await screen.findByRole('switch', { name: 'Face ID', checked: true })).toBeOnTheScreen();
-  });
-
-  test('does not offer to erase after a wrong PIN', async () => {
-    await pressControl('Erase vault');
-
-    await enterPin(WRONG_PIN);
-    await screen.findByText('Wrong PIN. Try again.');
-
-    expect(screen.queryByText('Erase this vault?')).toBeNull();
-  });
-
-  test('erases after the PIN and a confirmation', async () => {
-    await pressControl('Erase vault');
-    await enterPin();
-    await findHeading('Erase this vault?');
-
-    await pressControl('Erase vault');
-
-    expect(await screen.findByText('Get started')).toBeOnTheScreen();
-  });
-
-  test('"Immediately" locks on leaving, and unlocking returns to the same tab', async () => {
-    await pressControl(/^Auto-lock/);
-    await pressControl('Immediately', 'radio');
-
-    await setAppState('background');
-    await setAppState('active');
-    await enterPin();
-
-    expect(await findHeading('Settings')).toBeOnTheScreen();
-  });
-
-  test('hides the app in the switcher by default', async () => {
-    await setAppState('inactive');
-
-    expect(screen.getByTestId('privacy-overlay')).toBeOnTheScreen();
-    expect(platform.screenPrivacy.isEnabled).toBe(true);
-  });
-
-  test('shows the app in the switcher once hiding is off', async () => {
-    await pressControl('Hide in app switcher', 'switch');
-
-    await setAppState('inactive');
-
-    expect(screen.queryByTestId('privacy-overlay')).toBeNull();
-    expect(platform.screenPrivacy.isEnabled).toBe(false);
   });
 });

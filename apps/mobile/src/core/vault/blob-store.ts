@@ -190,7 +190,7 @@ export function createBlobStore(options: BlobStoreOptions): ClosableBlobStore {
     readBlob,
     readCiphertext,
     deleteUnreferencedBlobs,
-    waitForPendingWrites: () => Promise.allSettled([...pendingWrites]),
+    waitForPendingWrites: () => Promise.allSettled(pendingWrites),
     async runWithLease(operation) {
       const leasedHashes = new Set<string>();
       leasedHashSets.add(leasedHashes);

@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -8,9 +9,18 @@ import { unlockWithPin } from '../../state/lock-store';
 import { usePlatform } from '../../state/platform-context';
 import type { ScreenProps } from '../../state/routes/routes';
 import { useSettingsStore } from '../../state/settings-store';
+import { hideSnackbar, useSnackbarStore } from '../../state/snackbar-store';
 import { Button } from '../../ui/button';
 import type { IconKey } from '../../ui/pin-pad';
 import { useBiometricUnlock } from './use-biometric-unlock';
+
+/** An action that finishes after the lock can still post a message that names a document. */
+function suppressSnackbar(): () => void {
+  hideSnackbar();
+  return useSnackbarStore.subscribe(({ content }) => {
+    if (content !== null) hideSnackbar();
+  });
+}
 
 export function LockScreen({ navigation }: ScreenProps<'Lock'>): ReactNode {
   const { t } = useTranslation('lock');
@@ -20,6 +30,8 @@ export function LockScreen({ navigation }: ScreenProps<'Lock'>): ReactNode {
   const { showPrompt, failure } = useBiometricUnlock();
   const method = biometricMethod?.name ?? t('biometrics.names.generic');
   const isPinDue = isPinEntryDue(settings, platform.clock);
+
+  useFocusEffect(suppressSnackbar);
 
   function getMessage(): string {
     if (failure !== null) return t(`biometrics.${failure}`, { method });
