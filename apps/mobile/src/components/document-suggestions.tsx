@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
+    paddingVertical: 2,
   },
-  chips: { maxWidth: '100%' },
+  chips: { maxWidth: '100%', paddingBottom: 2 },
 });

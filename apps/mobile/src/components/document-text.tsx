@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../core/documents/document';
 import { joinPageTexts, retryFailedOcr, type PageText } from '../core/ocr/ocr-repository';
+import { unwrapLines } from '../core/ocr/unwrap-lines';
 import { showSnackbar } from '../state/snackbar-store';
 import { useAsyncAction } from '../state/use-async-action';
 import { usePageTexts } from '../state/use-suggestions';
@@ -83,7 +84,9 @@ function PageTextCards({ pageTexts }: Pick<OcrStatusProps, 'pageTexts'>): ReactN
     await clipboard.copyText(text);
     showSnackbar({ message: t('text.copied') });
   });
-  const pagesWithText = pageTexts.filter(({ text }) => text !== '');
+  const pagesWithText = pageTexts
+    .filter(({ text }) => text !== '')
+    .map((page) => ({ ...page, text: unwrapLines(page.text) }));
   return (
     <>
       {pagesWithText.length > 1 && (
@@ -92,7 +95,7 @@ function PageTextCards({ pageTexts }: Pick<OcrStatusProps, 'pageTexts'>): ReactN
           size="compact"
           icon="copy-outline"
           label={t('text.copyAll')}
-          onPress={() => copyAction.run(joinPageTexts(pageTexts))}
+          onPress={() => copyAction.run(joinPageTexts(pagesWithText))}
         />
       )}
       {pagesWithText.map(({ pageId, pageIndex, text }) => (

@@ -17,19 +17,20 @@ export function createSuggestions(
   { titleParts, docType, docNumber, issueDate, deadlines }: DetectedDetails,
   getTypeName: (docType: DocumentType) => string,
 ): Suggestion[] {
-  const suggestions: Suggestion[] = [];
+  const [deadline] = deadlines;
+  const expiryDates = [deadline?.date, deadline?.alternativeDate].flatMap((date) => date ?? []);
+  const isAmbiguous = expiryDates.length > 1;
+  const suggestions = expiryDates.map((value): Suggestion => ({
+    field: 'expiryDate',
+    value,
+    isAmbiguous,
+  }));
   const heading = titleParts.heading ?? (docType && getTypeName(docType));
   const title = [heading, titleParts.partyName].filter(Boolean).join(' – ');
   if (title !== '') suggestions.push({ field: 'title', value: title.slice(0, MAX_TITLE_LENGTH) });
   if (docType !== null) suggestions.push({ field: 'docType', value: docType });
   if (docNumber !== null) suggestions.push({ field: 'docNumber', value: docNumber });
   if (issueDate !== null) suggestions.push({ field: 'issueDate', value: issueDate });
-  const expiryDates = [deadlines[0]?.date, deadlines[0]?.alternativeDate].flatMap(
-    (date) => date ?? [],
-  );
-  for (const value of expiryDates) {
-    suggestions.push({ field: 'expiryDate', value, isAmbiguous: expiryDates.length > 1 });
-  }
   return suggestions;
 }
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { DiscardChangesGuard } from '../../components/discard-changes-guard';
 import { NotificationPermissionBanner } from '../../components/notification-permission-banner';
@@ -24,6 +24,9 @@ import { TagsField } from './tags-field';
 import { TypeField } from './type-field';
 import { useDetailsForm } from './use-details-form';
 import { useSaveDetails } from './use-save-details';
+
+/** Android keyboards can learn what is typed even without autocorrection, except in a password field. */
+const NON_LEARNING_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'default';
 
 interface DetailsEditorProps {
   readonly owner: PageOwner;
@@ -79,11 +82,13 @@ export function DetailsEditor({ owner, source, formDraft }: DetailsEditorProps):
             field="docNumber"
             autoCapitalize="characters"
             autoCorrect={false}
+            spellCheck={false}
+            keyboardType={NON_LEARNING_KEYBOARD_TYPE}
             returnKeyType="done"
           />
-          <DateField form={form} field="issueDate" />
           <DateField form={form} field="expiryDate" />
           {form.canAddReminder && <ReminderField form={form} />}
+          <DateField form={form} field="issueDate" />
         </ListCard>
         {form.canAddReminder && form.values.isReminderRequested && <NotificationPermissionBanner />}
         <ListCard>

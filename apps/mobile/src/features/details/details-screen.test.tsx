@@ -1,4 +1,5 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { createTestDevice, renderRoute } from '../../../test/render-route';
 import {
@@ -171,6 +172,15 @@ describe('a saved document', () => {
     await saveForm();
 
     expect(await readDocument()).toMatchObject({ tags: ['identity', 'travel'] });
+  });
+
+  test('keeps its number out of the keyboard’s dictionary', async () => {
+    await renderDocumentRoute('Details');
+
+    expect((await screen.findByLabelText('Document number')).props).toMatchObject({
+      autoCorrect: false,
+      keyboardType: Platform.select({ android: 'visible-password', ios: 'default' }),
+    });
   });
 
   test('is not saved without a title', async () => {

@@ -36,6 +36,7 @@ export function DetailsTextField({ form, field, ...inputProps }: DetailsTextFiel
       label={t(`fields.${field}`)}
       placeholder={t(`placeholders.${field}`)}
       autoComplete="off"
+      importantForAutofill="no"
       value={form.values[field] ?? ''}
       onChangeText={(text) => form.changeValues({ [field]: text })}
       error={form.invalidFields.includes(field) ? error : null}

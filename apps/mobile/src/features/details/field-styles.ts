@@ -4,5 +4,5 @@ import { spacing } from '../../ui/theme';
 
 export const fieldStyles = StyleSheet.create({
   /** Chips or a message below a row of a card. */
-  rowFooter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, marginTop: -spacing.xs },
+  rowFooter: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm, marginTop: -spacing.sm },
 });
