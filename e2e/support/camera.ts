@@ -33,3 +33,12 @@ export async function scanSamples(page: Page, fileNames: readonly string[]) {
   await page.getByRole('button', { name: 'Done' }).click();
   await expect(page.getByRole('button', { name: 'Take photo' })).toBeHidden();
 }
+
+/** Presses a handle of the Crop screen and moves it by `offset`. The caller releases the mouse. */
+export async function dragHandle(page: Page, name: string, offset: { x: number; y: number }) {
+  const handle = page.getByRole('button', { name });
+  await handle.hover();
+  const { x, y, width, height } = (await handle.boundingBox())!;
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + offset.x, y + height / 2 + offset.y, { steps: 10 });
+}

@@ -1,10 +1,12 @@
 import type { Quadrilateral, Size } from '../geometry/shapes';
-import { findPageOutline } from './find-page-outline';
-import { resizeLuma, type LumaImage } from './luma-image';
+import { finalizeCorners, findPageOutline } from './find-page-outline';
+import { resizeLuma, resizeLumaFinely, type LumaImage } from './luma-image';
 import { computePageSignature, type PageSignature } from './page-signature';
 
-const SEARCH_LONG_SIDE_PX = 160;
+const SEARCH_LONG_SIDE_PX = 144;
 const MAX_LINE_COUNT = 32;
+/** iOS can deliver frames far above the requested VGA size. Their sharp print needs more samples. */
+const MAX_SMALL_FRAME_PX = 800;
 
 export interface DetectedPage {
   /** In fractions of the frame's size. */
@@ -20,8 +22,10 @@ export interface FrameAnalysis {
 /** Finds the page in a live camera frame. On the phone it runs in the camera's worklet runtime. */
 export function analyzeFrame(frame: LumaImage): FrameAnalysis {
   'worklet';
-  const image = resizeLuma(frame, SEARCH_LONG_SIDE_PX);
-  const corners = findPageOutline(image, MAX_LINE_COUNT);
+  const isLarge = Math.max(frame.width, frame.height) > MAX_SMALL_FRAME_PX;
+  const image = (isLarge ? resizeLumaFinely : resizeLuma)(frame, SEARCH_LONG_SIDE_PX);
+  const outline = findPageOutline(image, MAX_LINE_COUNT);
+  const corners = outline && finalizeCorners(outline.corners);
   return {
     frameSize: { width: frame.width, height: frame.height },
     page: corners && { corners, signature: computePageSignature(image, corners) },

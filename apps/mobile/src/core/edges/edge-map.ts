@@ -1,18 +1,21 @@
 import type { Size } from '../geometry/shapes';
 import type { LumaImage } from './luma-image';
-import { CLOSING_MARGIN_PX } from './morphology';
 
+const DEGREES_PER_RADIAN = 180 / Math.PI;
 /** The Sobel response to a step of one luma level. */
 const SOBEL_GAIN = 4;
 const MIN_CONTRAST = 3;
 /** The contrast that weighs 0.5. It is low, so a faint page edge counts almost as much as clutter. */
 const HALF_WEIGHT_CONTRAST = 5;
 
+/** No edges are reported this close to the border, where the filters lack neighbours. */
+export const EDGE_MARGIN_PX = 2;
+
 /** Edges that are one pixel thin. `weights` and `directions` have one entry per pixel. */
 export interface EdgeMap extends Size {
   /** 0 where there is no edge, and approaching 1 with contrast. */
   readonly weights: Float32Array;
-  /** The direction towards the brighter side, in whole degrees clockwise from the x axis. */
+  /** The direction towards the brighter side, in whole degrees clockwise from the x axis, from 180 to 540. */
   readonly directions: Int16Array;
   /** The indices of the pixels with a weight. */
   readonly edgeIndices: readonly number[];
@@ -52,7 +55,7 @@ export function computeEdgeMap(image: LumaImage): EdgeMap {
   const weights = new Float32Array(width * height);
   const directions = new Int16Array(width * height);
   const edgeIndices: number[] = [];
-  const margin = CLOSING_MARGIN_PX + 1;
+  const margin = EDGE_MARGIN_PX;
   for (let y = margin; y < height - margin; y++) {
     for (let index = y * width + margin, end = (y + 1) * width - margin; index < end; index++) {
       const squaredMagnitude = squaredMagnitudes[index]!;
@@ -64,7 +67,7 @@ export function computeEdgeMap(image: LumaImage): EdgeMap {
       if (squaredMagnitude < squaredMagnitudes[index + stride]!) continue;
       const contrast = Math.sqrt(squaredMagnitude) / SOBEL_GAIN;
       weights[index] = contrast / (contrast + HALF_WEIGHT_CONTRAST);
-      directions[index] = ((Math.atan2(gradientY, gradientX) * 180) / Math.PI + 360.5) % 360;
+      directions[index] = (Math.atan2(gradientY, gradientX) * DEGREES_PER_RADIAN + 360.5) | 0;
       edgeIndices.push(index);
     }
   }

@@ -1,11 +1,11 @@
 import type { EdgeMap } from './edge-map';
 import { fitLine, type Line, type WeightedPoint } from './line';
 
-const ANGLE_STEP_DEGREES = 2;
+const ANGLE_STEP_DEGREES = 3;
 const ANGLE_BIN_COUNT = 360 / ANGLE_STEP_DEGREES;
 const OFFSET_STEP_PX = 2;
-const VOTE_SPREAD_BINS = 2;
-const INLIER_SPREAD_BINS = 7;
+const VOTE_SPREAD_BINS = 1;
+const INLIER_SPREAD_BINS = 5;
 const INLIER_DISTANCE_PX = 1.6;
 /** Votes are integers, so that removing them leaves no rounding residue. */
 const VOTES_PER_WEIGHT = 64;
@@ -13,7 +13,6 @@ const MIN_PEAK_VOTES = 3 * VOTES_PER_WEIGHT;
 
 interface EdgePoint extends WeightedPoint {
   readonly angleBin: number;
-  isAssigned: boolean;
 }
 
 /** An accumulator with one row for each normal angle and one column for each line offset. */
@@ -57,7 +56,7 @@ function groupEdgePoints({
     const column = index % width;
     const x = column + 0.5 - width / 2;
     const y = (index - column) / width + 0.5 - height / 2;
-    groups[angleBin]!.push({ x, y, weight: weights[index]!, angleBin, isAssigned: false });
+    groups[angleBin]!.push({ x, y, weight: weights[index]!, angleBin });
   }
   return groups;
 }
@@ -78,42 +77,51 @@ function castVotes(space: HoughSpace, point: EdgePoint, sign: 1 | -1): void {
   }
 }
 
-function findMaxIndex(values: Int32Array): number {
+/** Returns the index, counted from `start`, of the largest of `count` values. */
+function findMaxIndex(values: Int32Array, start: number, count: number): number {
   'worklet';
-  return values.indexOf(Math.max(...values));
+  let maxIndex = start;
+  let maxValue = 0;
+  for (let index = start, end = start + count; index < end; index++) {
+    if (values[index]! > maxValue) {
+      maxIndex = index;
+      maxValue = values[index]!;
+    }
+  }
+  return maxIndex - start;
 }
 
 /** Returns the line with the most votes, or `null` if none has `MIN_PEAK_VOTES`. */
 function findPeak(space: HoughSpace): { line: Line; angleBin: number } | null {
   'worklet';
   const { votes, rowBounds, columnCount, cosines, sines } = space;
-  for (
-    let row = findMaxIndex(rowBounds);
-    rowBounds[row]! >= MIN_PEAK_VOTES;
-    row = findMaxIndex(rowBounds)
-  ) {
-    const rowVotes = votes.subarray(row * columnCount, (row + 1) * columnCount);
-    const column = findMaxIndex(rowVotes);
-    if (rowVotes[column] === rowBounds[row]) {
+  while (true) {
+    const row = findMaxIndex(rowBounds, 0, ANGLE_BIN_COUNT);
+    if (rowBounds[row]! < MIN_PEAK_VOTES) return null;
+    const column = findMaxIndex(votes, row * columnCount, columnCount);
+    const rowMax = votes[row * columnCount + column]!;
+    if (rowMax === rowBounds[row]) {
       const offset = (column + 0.5 - columnCount / 2) * OFFSET_STEP_PX;
       return { line: { normalX: cosines[row]!, normalY: sines[row]!, offset }, angleBin: row };
     }
-    rowBounds[row] = rowVotes[column]!;
+    rowBounds[row] = rowMax;
   }
-  return null;
 }
 
-function findInliers(groups: readonly EdgePoint[][], line: Line, angleBin: number): EdgePoint[] {
+/** Removes the points near `line` from `groups` and returns them. */
+function takeInliers(groups: readonly EdgePoint[][], line: Line, angleBin: number): EdgePoint[] {
   'worklet';
   const { normalX, normalY, offset } = line;
   const inliers: EdgePoint[] = [];
   for (let spread = -INLIER_SPREAD_BINS; spread <= INLIER_SPREAD_BINS; spread++) {
     const points = groups[(angleBin + spread + ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT]!;
-    for (let index = 0; index < points.length; index++) {
+    for (let index = points.length - 1; index >= 0; index--) {
       const point = points[index]!;
       const distance = normalX * point.x + normalY * point.y - offset;
-      if (distance < INLIER_DISTANCE_PX && distance > -INLIER_DISTANCE_PX && !point.isAssigned)
-        inliers.push(point);
+      if (distance * distance > INLIER_DISTANCE_PX * INLIER_DISTANCE_PX) continue;
+      inliers.push(point);
+      points[index] = points[points.length - 1]!;
+      points.pop();
     }
   }
   return inliers;
@@ -133,12 +141,11 @@ export function findLines(edgeMap: EdgeMap, maxLineCount: number): Line[] {
   const lines: Line[] = [];
   while (lines.length < maxLineCount) {
     const peak = findPeak(space);
-    if (!peak) break;
-    const inliers = findInliers(groups, peak.line, peak.angleBin);
-    for (const point of inliers) {
-      point.isAssigned = true;
-      castVotes(space, point, -1);
-    }
+    if (peak === null) break;
+    // The peak is only as exact as its cell, so the first fit can reach further inliers.
+    const inliers = takeInliers(groups, peak.line, peak.angleBin);
+    inliers.push(...takeInliers(groups, fitLine(inliers, peak.line), peak.angleBin));
+    for (const point of inliers) castVotes(space, point, -1);
     lines.push(fitLine(inliers, peak.line));
   }
   return lines;

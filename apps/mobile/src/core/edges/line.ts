@@ -34,7 +34,12 @@ export function intersectLines(first: Line, second: Line): Point {
 export function fitLine(points: readonly WeightedPoint[], estimate: Line): Line {
   'worklet';
   if (points.length < 2) return estimate;
-  let [totalWeight, sumX, sumY, sumXX, sumXY, sumYY] = [0, 0, 0, 0, 0, 0];
+  let totalWeight = 0;
+  let sumX = 0;
+  let sumY = 0;
+  let sumXX = 0;
+  let sumXY = 0;
+  let sumYY = 0;
   for (const { x, y, weight } of points) {
     totalWeight += weight;
     sumX += weight * x;
@@ -56,4 +61,16 @@ export function fitLine(points: readonly WeightedPoint[], estimate: Line): Line 
     normalY: sign * sine,
     offset: sign * (cosine * meanX + sine * meanY),
   };
+}
+
+/** Returns the coordinate of `point` along `line`, from the point nearest to the origin. */
+export function getPositionOnLine(line: Line, point: Point): number {
+  'worklet';
+  return line.normalX * point.y - line.normalY * point.x;
+}
+
+/** Returns the cosine of the angle between the normals. */
+export function getNormalCosine(first: Line, second: Line): number {
+  'worklet';
+  return first.normalX * second.normalX + first.normalY * second.normalY;
 }

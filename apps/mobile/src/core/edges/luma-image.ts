@@ -27,7 +27,7 @@ function getSampleIndices(sourceLength: number, sampleCount: number): Int32Array
 }
 
 /**
- * Returns an unpadded copy whose long side is `longSidePx`. Each pixel is the mean of 3 × 3
+ * Returns an unpadded copy whose long side is `longSidePx`. Each pixel is the mean of 2 × 2
  * samples, so the cost does not depend on the size of `image`.
  */
 export function resizeLuma(image: LumaImage, longSidePx: number): LumaImage {
@@ -36,22 +36,44 @@ export function resizeLuma(image: LumaImage, longSidePx: number): LumaImage {
   const scale = longSidePx / Math.max(image.width, image.height);
   const width = Math.max(1, Math.round(image.width * scale));
   const height = Math.max(1, Math.round(image.height * scale));
-  const columns = getSampleIndices(image.width, width * 3);
-  const rows = getSampleIndices(image.height, height * 3);
+  const columns = getSampleIndices(image.width, width * 2);
+  const rows = getSampleIndices(image.height, height * 2);
   const pixels = new Uint8Array(width * height);
   for (let y = 0, index = 0; y < height; y++) {
-    const top = rows[y * 3]! * bytesPerRow;
-    const middle = rows[y * 3 + 1]! * bytesPerRow;
-    const bottom = rows[y * 3 + 2]! * bytesPerRow;
-    for (let sample = 0; sample < width * 3; sample += 3, index++) {
+    const top = rows[y * 2]! * bytesPerRow;
+    const bottom = rows[y * 2 + 1]! * bytesPerRow;
+    for (let sample = 0; sample < width * 2; sample += 2, index++) {
       const left = columns[sample]!;
-      const center = columns[sample + 1]!;
-      const right = columns[sample + 2]!;
-      const topSum = source[top + left]! + source[top + center]! + source[top + right]!;
-      const middleSum = source[middle + left]! + source[middle + center]! + source[middle + right]!;
-      const bottomSum = source[bottom + left]! + source[bottom + center]! + source[bottom + right]!;
-      pixels[index] = (topSum + middleSum + bottomSum + 4) / 9;
+      const right = columns[sample + 1]!;
+      const topSum = source[top + left]! + source[top + right]!;
+      pixels[index] = (topSum + source[bottom + left]! + source[bottom + right]!) >> 2;
     }
   }
   return { pixels, width, height, bytesPerRow: width };
+}
+
+/** Like `resizeLuma` with 4 × 4 samples: less aliasing and noise, at five times the cost. */
+export function resizeLumaFinely(image: LumaImage, longSidePx: number): LumaImage {
+  'worklet';
+  return resizeLuma(resizeLuma(image, 2 * longSidePx), longSidePx);
+}
+
+/** Interpolates bilinearly between pixel centres. Outside them it repeats the nearest value. */
+export function sampleLuma(
+  { pixels, width, height, bytesPerRow }: LumaImage,
+  x: number,
+  y: number,
+): number {
+  'worklet';
+  const column = Math.min(width - 1, Math.max(0, x - 0.5));
+  const row = Math.min(height - 1, Math.max(0, y - 0.5));
+  const columnFraction = column - (column | 0);
+  const rowFraction = row - (row | 0);
+  const topIndex = (row | 0) * bytesPerRow + (column | 0);
+  const bottomIndex = rowFraction > 0 ? topIndex + bytesPerRow : topIndex;
+  const step = columnFraction > 0 ? 1 : 0;
+  const top = pixels[topIndex]! * (1 - columnFraction) + pixels[topIndex + step]! * columnFraction;
+  const bottom =
+    pixels[bottomIndex]! * (1 - columnFraction) + pixels[bottomIndex + step]! * columnFraction;
+  return top + (bottom - top) * rowFraction;
 }

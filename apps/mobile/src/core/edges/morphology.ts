@@ -1,38 +1,34 @@
 import type { LumaImage } from './luma-image';
 
-/** Replaces each pixel with the maximum of itself and its two neighbours at `stride`. */
-function dilatePixels(source: Uint8Array, stride: number): Uint8Array {
+/** Masks for `filterPixels`. */
+const KEEP_MAXIMUM = 0;
+const KEEP_MINIMUM = ~0;
+
+/**
+ * Replaces each pixel with the maximum or minimum of itself and its two neighbours at `stride`.
+ * `difference >> 31` has every bit set if the difference is negative. It selects without a branch,
+ * which the processor would mispredict on every other pixel of a noisy frame.
+ */
+function filterPixels(source: Uint8Array, stride: number, mask: number): Uint8Array {
   'worklet';
   const output = source.slice();
   for (let index = stride, end = source.length - stride; index < end; index++) {
-    const previous = source[index - stride]!;
-    const next = source[index + stride]!;
-    const neighbor = previous > next ? previous : next;
-    if (neighbor > source[index]!) output[index] = neighbor;
+    let value = source[index]!;
+    let difference = value - source[index - stride]!;
+    value -= difference & ((difference >> 31) ^ mask);
+    difference = value - source[index + stride]!;
+    output[index] = value - (difference & ((difference >> 31) ^ mask));
   }
   return output;
 }
 
-/** Replaces each pixel with the minimum of itself and its two neighbours at `stride`. */
-function erodePixels(source: Uint8Array, stride: number): Uint8Array {
+/**
+ * Applies a 3 × 3 closing to an unpadded image. It erases thin dark strokes, such as text, and keeps
+ * steps. Rows wrap around, so the outermost pixels are inexact.
+ */
+export function applyClosing({ pixels, width, height }: LumaImage): LumaImage {
   'worklet';
-  const output = source.slice();
-  for (let index = stride, end = source.length - stride; index < end; index++) {
-    const previous = source[index - stride]!;
-    const next = source[index + stride]!;
-    const neighbor = previous < next ? previous : next;
-    if (neighbor < source[index]!) output[index] = neighbor;
-  }
-  return output;
-}
-
-/** The horizontal passes wrap around row ends, so this many columns on each side are invalid. */
-export const CLOSING_MARGIN_PX = 2;
-
-/** Applies a 3 × 3 closing to an unpadded image. It erases thin dark strokes, such as text, and keeps steps. */
-export function applyClosing(image: LumaImage): LumaImage {
-  'worklet';
-  const { pixels, width, height } = image;
-  const dilated = dilatePixels(dilatePixels(pixels, 1), width);
-  return { pixels: erodePixels(erodePixels(dilated, 1), width), width, height, bytesPerRow: width };
+  const dilated = filterPixels(filterPixels(pixels, 1, KEEP_MAXIMUM), width, KEEP_MAXIMUM);
+  const closed = filterPixels(filterPixels(dilated, 1, KEEP_MINIMUM), width, KEEP_MINIMUM);
+  return { pixels: closed, width, height, bytesPerRow: width };
 }

@@ -4,10 +4,11 @@ import type { Quadrilateral, Size } from './shapes';
 
 /** A phone's main camera (26 mm equivalent), in image diagonals. */
 const TYPICAL_FOCAL_LENGTH = 0.6;
-const FOCAL_LENGTH_DEVIATION_OCTAVES = 1;
+const FOCAL_LENGTH_DEVIATION_OCTAVES = 0.2;
+const PRIOR_WEIGHT = 4;
 const FOCAL_LENGTH_SEARCH = { minOctaves: -1.5, maxOctaves: 3, stepOctaves: 1 / 64 };
 /** The cosine between a page's axes that inexact corners alone can cause. */
-const AXIS_COSINE_DEVIATION = 0.004;
+const AXIS_COSINE_DEVIATION = 0.005;
 
 interface PageAxes {
   readonly aspectRatio: number;
@@ -37,8 +38,10 @@ function estimateFocalLength(homography: Homography): number {
   for (let octaves = minOctaves; octaves <= maxOctaves; octaves += stepOctaves) {
     const focalLength = TYPICAL_FOCAL_LENGTH * 2 ** octaves;
     const { cosine } = getPageAxes(homography, focalLength);
+    // The logarithm lets clear evidence for another lens outweigh the narrow prior.
     const cost =
-      (cosine / AXIS_COSINE_DEVIATION) ** 2 + (octaves / FOCAL_LENGTH_DEVIATION_OCTAVES) ** 2;
+      (cosine / AXIS_COSINE_DEVIATION) ** 2 +
+      PRIOR_WEIGHT * Math.log1p((octaves / FOCAL_LENGTH_DEVIATION_OCTAVES) ** 2);
     if (cost < best.cost) best = { focalLength, cost };
   }
   return best.focalLength;

@@ -88,11 +88,11 @@ export function orderCorners(corners: Quadrilateral): Quadrilateral {
   'worklet';
   const clockwise: Quadrilateral =
     getArea(corners) > 0 ? corners : [corners[0], corners[3], corners[2], corners[1]];
-  const cosines = clockwise.map((start, index) => {
+  const sideAngles = clockwise.map((start, index) => {
     const end = getCorner(clockwise, index + 1);
-    return (end.x - start.x) / getDistance(start, end);
+    return Math.abs(Math.atan2(end.y - start.y, end.x - start.x));
   });
-  return shiftCorners(clockwise, cosines.indexOf(Math.max(...cosines)));
+  return shiftCorners(clockwise, sideAngles.indexOf(Math.min(...sideAngles)));
 }
 
 /** Returns the largest distance between two corners with the same index. */

@@ -5,7 +5,7 @@ import type { CardSide } from './use-capture-flow';
 interface HintContext {
   readonly status: AutoCaptureStatus;
   readonly cardSide: CardSide | null;
-  readonly isAutoCaptureOn: boolean;
+  readonly isAutomatic: boolean;
   readonly isCapturing: boolean;
   readonly isFull: boolean;
 }
@@ -13,7 +13,7 @@ interface HintContext {
 export function getHintName({
   status,
   cardSide,
-  isAutoCaptureOn,
+  isAutomatic,
   isCapturing,
   isFull,
 }: HintContext): keyof typeof captureStrings.hints {
@@ -22,5 +22,5 @@ export function getHintName({
   if (status === 'searching') return cardSide === null ? 'searching' : 'searchingCard';
   if (status === 'captured') return cardSide === 'back' ? 'capturedCard' : 'captured';
   if (status === 'clipped') return 'clipped';
-  return isAutoCaptureOn ? 'holdStill' : 'pressShutter';
+  return isAutomatic ? 'holdStill' : 'pressShutter';
 }

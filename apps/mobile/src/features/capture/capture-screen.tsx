@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { isAutoCaptureEnabled } from '../../core/capture/auto-capture-setting';
 import { MAX_PAGE_COUNT } from '../../core/documents/page';
@@ -14,11 +14,9 @@ import { useAsyncAction } from '../../state/use-async-action';
 import { useVaultQuery } from '../../state/use-vault-query';
 import { ConfirmationSheet } from '../../ui/confirmation-sheet';
 import { Screen } from '../../ui/screen';
-import { SegmentedControl } from '../../ui/segmented-control';
-import { Text } from '../../ui/text';
-import { PaletteContext, spacing } from '../../ui/theme';
-import { useBottomInset } from '../../ui/use-insets';
+import { PaletteContext } from '../../ui/theme';
 import { CameraProblemPanel } from './camera-problem-panel';
+import { CaptureFooter, ModeSwitch } from './capture-footer';
 import { CaptureHeader } from './capture-header';
 import { getHintName } from './capture-hint';
 import { ShutterButton } from './shutter-button';
@@ -33,7 +31,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const { t } = useTranslation('capture');
   const { draftId, replacedPageId } = route.params;
   const isFocused = useIsFocused();
-  const bottomInset = useBottomInset();
+
   const cameraRef = useRef<CameraHandle>(null);
   const session = useCameraSession();
   const { cardSide, setCardMode, capturePage } = useCaptureFlow({ navigation, route });
@@ -57,14 +55,19 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     () => setHasCaptureFailed(true),
   );
 
-  const isKnownEmpty = pagesQuery.data?.length === 0 && !pagesQuery.isFetching && !isCapturing;
-  const closing = useCloseCapture(draftId, draftId !== undefined && !isKnownEmpty);
+  const isKnownEmpty =
+    draftId === undefined || (pagesQuery.data?.length === 0 && !pagesQuery.isFetching);
+  const closing = useCloseCapture(draftId, isCapturing || !isKnownEmpty);
   const isRetake = replacedPageId !== undefined;
+  const replacedIndex = pages.findIndex(({ id }) => id === replacedPageId);
   const isFull = !isRetake && pages.length >= MAX_PAGE_COUNT;
   const canCapture = session.isReady && !isFull && !isCapturing && !closing.isConfirming;
 
+  // A failure pauses auto capture, which would otherwise repeat it every second.
+  const isAutomatic = isAutoCaptureOn === true && !hasCaptureFailed;
+
   function handlePageDetected(page: DetectedPage | null): void {
-    const isEnabled = isAutoCaptureOn === true && canCapture && !hasCaptureFailed;
+    const isEnabled = isAutomatic && canCapture;
     if (autoCapture.trackPage(page, isEnabled) === 'ready' && isEnabled) takePhoto();
   }
 
@@ -79,7 +82,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const hintName = getHintName({
     status: autoCapture.status,
     cardSide,
-    isAutoCaptureOn: isAutoCaptureOn === true && !hasCaptureFailed,
+    isAutomatic,
     isCapturing,
     isFull,
   });
@@ -114,23 +117,20 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                 />
               )}
             </View>
-            <View style={[styles.controls, { paddingBottom: bottomInset }]}>
-              {!isRetake && (
-                <View style={styles.modes}>
-                  <SegmentedControl
-                    label={t('mode.label')}
-                    options={[
-                      { value: false, label: t('mode.document') },
-                      { value: true, label: t('mode.idCard') },
-                    ]}
-                    value={cardSide !== null}
-                    onChange={setCardMode}
-                  />
-                </View>
-              )}
-              {isRetake ? (
-                shutter
-              ) : (
+            {isRetake ? (
+              <CaptureFooter
+                caption={t('retaking', { pageNumber: Math.max(0, replacedIndex) + 1 })}
+              >
+                {shutter}
+              </CaptureFooter>
+            ) : (
+              <CaptureFooter
+                caption={t('pageCounter', {
+                  pageCount: pages.length,
+                  maxPageCount: MAX_PAGE_COUNT,
+                })}
+              >
+                <ModeSwitch isCardMode={cardSide !== null} onChange={setCardMode} />
                 <ShutterRow
                   shutter={shutter}
                   lastPage={pages.at(-1)}
@@ -138,18 +138,8 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
                   onImport={openImport}
                   onDone={openEditor}
                 />
-              )}
-              <Text variant="secondary" color="secondary" align="center">
-                {isRetake
-                  ? t('retaking', {
-                      pageNumber: Math.max(
-                        1,
-                        pages.findIndex(({ id }) => id === replacedPageId) + 1,
-                      ),
-                    })
-                  : t('pageCounter', { pageCount: pages.length, maxPageCount: MAX_PAGE_COUNT })}
-              </Text>
-            </View>
+              </CaptureFooter>
+            )}
           </>
         ) : (
           <CameraProblemPanel
@@ -174,13 +164,4 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   );
 }
 
-const styles = StyleSheet.create({
-  viewfinder: { flex: 1 },
-  controls: {
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
-  },
-  modes: { width: 220 * PixelRatio.getFontScale(), maxWidth: '100%' },
-});
+const styles = StyleSheet.create({ viewfinder: { flex: 1 } });

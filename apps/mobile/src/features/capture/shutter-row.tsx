@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { BlobImage } from '../../components/blob-image';
@@ -31,7 +31,7 @@ export function ShutterRow({
   onDone,
 }: ShutterRowProps): ReactNode {
   const { t } = useTranslation(['capture', 'common']);
-  const scaledWidth = useSafeAreaFrame().width / PixelRatio.getFontScale();
+  const scaledWidth = useSafeAreaFrame().width / useWindowDimensions().fontScale;
   const doneProps = {
     label: t('common:done'),
     isDisabled: lastPage === undefined || isCapturing,

@@ -29,10 +29,11 @@ interface AutoCapture {
 /** Follows the page in view, which is never `ready` if it is one of `storedPages`. Only a new status causes a render. */
 export function useAutoCapture(storedPages: readonly Page[]): AutoCapture {
   const vault = useVault();
+  const thumbnailHashes = new Set(storedPages.map(({ blobs }) => blobs.thumbnail.hash));
   const storedSignatures = useQueries({
-    queries: storedPages.map(({ blobs: { thumbnail } }) => ({
-      queryKey: ['thumbnailSignature', thumbnail.hash],
-      queryFn: () => readThumbnailSignature(vault, thumbnail.hash),
+    queries: [...thumbnailHashes].map((hash) => ({
+      queryKey: ['thumbnailSignature', hash],
+      queryFn: () => readThumbnailSignature(vault, hash),
     })),
   })
     .map(({ data }) => data)

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import {
   CommonResolutions,
   useFrameOutput,
@@ -25,14 +25,20 @@ function getLumaPlane(frame: Frame): LumaImage {
   };
 }
 
-/** Returns a worklet that skips frames until the JavaScript thread has taken the previous result. */
-function createFrameWorklet(listener: AnalysisListener): (frame: Frame) => void {
+interface FrameAnalyzer {
+  /** A worklet that skips frames until the JavaScript thread has taken the previous result. */
+  readonly handleFrame: (frame: Frame) => void;
+  readonly setListener: (listener: AnalysisListener | null) => void;
+}
+
+function createFrameAnalyzer(): FrameAnalyzer {
+  let currentListener: AnalysisListener | null = null;
   const isResultPending = createSynchronizable(false);
   const deliverResult = (analysis: FrameAnalysis): void => {
     isResultPending.setBlocking(false);
-    listener(analysis);
+    currentListener?.(analysis);
   };
-  return (frame) => {
+  const handleFrame = (frame: Frame): void => {
     'worklet';
     try {
       if (isResultPending.getBlocking()) return;
@@ -43,20 +49,27 @@ function createFrameWorklet(listener: AnalysisListener): (frame: Frame) => void 
       frame.dispose();
     }
   };
+  return {
+    handleFrame,
+    setListener(listener) {
+      currentListener = listener;
+    },
+  };
 }
 
 /** Returns a camera output that runs the edge detector on the camera's own thread. */
 export function useAnalysisOutput(listener: AnalysisListener): CameraFrameOutput {
-  const listenerRef = useRef(listener);
+  const [{ handleFrame, setListener }] = useState(createFrameAnalyzer);
   useEffect(() => {
-    listenerRef.current = listener;
-  });
+    setListener(listener);
+    return () => setListener(null);
+  }, [setListener, listener]);
   return useFrameOutput({
     targetResolution: CommonResolutions.VGA_4_3,
     pixelFormat: 'yuv',
     enablePhysicalBufferRotation: true,
     dropFramesWhileBusy: true,
-    onFrame: useMemo(() => createFrameWorklet((analysis) => listenerRef.current(analysis)), []),
+    onFrame: handleFrame,
     // Dropping is intended. Without a handler, VisionCamera logs a warning for each dropped frame.
     onFrameDropped: () => undefined,
   });
