@@ -5,6 +5,8 @@ import { expect, test } from 'vitest';
 import { createZipWriter } from './zip-writer';
 
 const LOCAL_HEADER_DATE_OFFSET = 12;
+const CENTRAL_HEADER_SIGNATURE = 'PK\x01\x02';
+const CENTRAL_HEADER_HOST_SYSTEM_OFFSET = 5;
 
 async function writeZip(chunksByEntry: Uint8Array[][], modifiedAt: number | null = null) {
   const outputChunks: Uint8Array[] = [];
@@ -46,6 +48,12 @@ test('appends the bytes of an entry before it is closed', async () => {
   });
   await zip.createEntry('page', null).appendBytes(new Uint8Array(1000));
   expect(byteCount).toBeGreaterThan(1000);
+});
+
+test('declares the host system Unix, so that unzip decodes names as UTF-8', async () => {
+  const zipBytes = await writeZip([[Uint8Array.of(1)]]);
+  const headerOffset = zipBytes.indexOf(CENTRAL_HEADER_SIGNATURE);
+  expect(zipBytes[headerOffset + CENTRAL_HEADER_HOST_SYSTEM_OFFSET]).toBe(3);
 });
 
 test('holds more than 65,535 entries', async () => {

@@ -8,6 +8,9 @@ const MIN_LOCAL_TIME = '1980-01-01T12:00';
 const MAX_LOCAL_TIME = '2099-12-31T12:00';
 const DEFLATE_COMPRESSION_METHOD = 8;
 const MAX_BLOCK_BYTE_COUNT = 0xffff;
+/** With fflate's default, MS-DOS, Info-ZIP's unzip decodes UTF-8 names as code page 437. */
+const UNIX_HOST_SYSTEM = 3;
+const UNIX_REGULAR_FILE_ATTRIBUTES = 0o100644 * 2 ** 16;
 
 interface ZipWriter {
   /**
@@ -30,6 +33,8 @@ function createBlockHeader(byteCount: number, isFinal: boolean): Uint8Array<Arra
  */
 class UncompressedDeflateEntry extends ZipPassThrough {
   override compression = DEFLATE_COMPRESSION_METHOD;
+  override os = UNIX_HOST_SYSTEM;
+  override attrs = UNIX_REGULAR_FILE_ATTRIBUTES;
 
   protected override process(chunk: Uint8Array<ArrayBuffer>, isFinal: boolean): void {
     for (let offset = 0; offset < chunk.length; offset += MAX_BLOCK_BYTE_COUNT) {

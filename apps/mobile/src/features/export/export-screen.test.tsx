@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDevice, renderRoute, type TestDevice } from '../../../test/render-route';
 import { addTestDocument } from '../../../test/test-documents';
@@ -18,11 +18,11 @@ beforeEach(async () => {
 
 async function openSheet(documentIds = [documentId]) {
   await renderRoute(device, 'Export', { documentIds });
-  await screen.findByLabelText('File name');
+  await screen.findAllByRole('checkbox');
 }
 
 async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
 async function hideAccountNumber() {
@@ -67,9 +67,15 @@ test('strips metadata by default', async () => {
 
 test('shares a typed file name in its safe form', async () => {
   await openSheet();
-  fireEvent.changeText(screen.getByLabelText('File name'), '../Rent 1/2.PDF');
+  await fireEventAsync.changeText(screen.getByLabelText('File name'), '../Rent 1/2.PDF');
   await pressControl('button', 'Share 2 pages');
   await expectSharedFileNames(['Rent 1-2.pdf']);
+});
+
+test('closes after sharing', async () => {
+  await openSheet();
+  await pressControl('button', 'Share 2 pages');
+  await waitFor(() => expect(screen.queryByLabelText('File name')).toBeNull());
 });
 
 test('shows the ZIP extension for several JPEGs', async () => {
@@ -111,7 +117,7 @@ test.each([
   await openSheet();
   const resumeExport = await startSuspendedExport();
   await pressControl(role, name);
-  resumeExport();
+  await act(async () => resumeExport());
   await expectSharedFileNames([]);
 });
 
@@ -119,7 +125,7 @@ test('asks before sharing a file that was completed in the background', async ()
   await openSheet();
   const resumeExport = await startSuspendedExport();
   act(() => device.platform.appLifecycle.setState('background'));
-  resumeExport();
+  await act(async () => resumeExport());
   await screen.findByText('Your file is ready');
   expect(device.platform.shareSheet.sharedFiles).toEqual([]);
 });
@@ -157,9 +163,13 @@ describe('redaction', () => {
   test('undoes a region that an accessibility action added', async () => {
     await openSheet();
     await pressControl('button', /Hide parts of a page/);
-    fireEvent(await screen.findByLabelText('Page 1, 0 hidden areas'), 'accessibilityAction', {
-      nativeEvent: { actionName: 'bottom' },
-    });
+    await fireEventAsync(
+      await screen.findByLabelText('Page 1, 0 hidden areas'),
+      'accessibilityAction',
+      {
+        nativeEvent: { actionName: 'bottom' },
+      },
+    );
     await screen.findByLabelText('Page 1, 1 hidden area');
     await pressControl('button', 'Undo');
     expect(await screen.findByLabelText('Page 1, 0 hidden areas')).toBeOnTheScreen();

@@ -8,7 +8,7 @@ import type { Rectangle } from '../../core/geometry/shapes';
 import { CheckIndicator } from '../../ui/check-indicator';
 import { createStylesHook } from '../../ui/create-styles-hook';
 import { Text } from '../../ui/text';
-import { radii, spacing, typography } from '../../ui/theme';
+import { PaletteContext, radii, spacing, typography } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { RedactionBoxes } from './redaction-boxes';
 
@@ -65,7 +65,9 @@ export function SelectionTile({
           </View>
         </View>
         <View style={styles.indicator}>
-          <CheckIndicator isChecked={isSelected} />
+          <PaletteContext value="light">
+            <CheckIndicator isChecked={isSelected} />
+          </PaletteContext>
         </View>
       </View>
       <Text
@@ -103,11 +105,12 @@ const useStyles = createStylesHook((colors) => ({
   },
   unselectedThumbnail: { opacity: 0.8 },
   image: { flex: 1, borderRadius: 0, borderWidth: 0 },
+  // It lies on paper, so it is light in both color schemes.
   indicator: {
     position: 'absolute',
     top: 6,
     right: 6,
     borderRadius: radii.pill,
-    backgroundColor: colors.card,
+    backgroundColor: colors.paper,
   },
 }));
