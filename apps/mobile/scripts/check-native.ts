@@ -10,9 +10,10 @@ import { checkNativeSources } from './check-native-sources';
 import { prebuildProject } from './prebuild-project';
 
 async function runCheck(title: string, check: () => void | Promise<void>): Promise<void> {
+  const startMs = performance.now();
   try {
     await check();
-    console.log(`PASS ${title}`);
+    console.log(`PASS ${title} (${Math.round((performance.now() - startMs) / 1000)} s)`);
   } catch (error) {
     console.error(`FAIL ${title}\n${String(error)}\n`);
     process.exitCode = 1;

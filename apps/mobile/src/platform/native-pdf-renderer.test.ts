@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { countAnnotations, createAnnotatedPdf } from '../../test/annotated-pdf';
+import { flattenAnnotations } from '../core/import/flatten-annotations';
 import { createNativePdfRenderer } from './native-pdf-renderer';
 
 describe('PdfRenderer adapter', () => {
@@ -8,13 +9,16 @@ describe('PdfRenderer adapter', () => {
   async function renderSecondPage(pdfBytes) {
     const renderPage = jest.fn();
     const inspectDocument = async () => ({ status: 'opened', pageCount: 2 });
-    const renderer = createNativePdfRenderer({ inspectDocument, renderPage });
+    const renderer = createNativePdfRenderer({ inspectDocument, renderPage }, flattenAnnotations);
     await (await renderer.openDocument(pdfBytes)).document.renderPage(1, 3000);
     return renderPage.mock.lastCall;
   }
 
   test.each(['passwordRequired', 'malformed'])('reports status %s', async (status) => {
-    const renderer = createNativePdfRenderer({ inspectDocument: async () => ({ status }) });
+    const renderer = createNativePdfRenderer(
+      { inspectDocument: async () => ({ status }) },
+      flattenAnnotations,
+    );
     expect(await renderer.openDocument(Uint8Array.of(1))).toEqual({ status });
   });
 

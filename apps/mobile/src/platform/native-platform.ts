@@ -31,6 +31,12 @@ import { createNativeShareSheet } from './native-share-sheet';
 import { createNativeTemporaryFileStore } from './native-temporary-file-store';
 import { createNativeTextRecognizer } from './native-text-recognizer';
 
+/** Loads pdf-lib on first use, so that it does not delay start-up. */
+async function flattenAnnotationsLazily(pdfBytes: Uint8Array): Promise<Uint8Array> {
+  const { flattenAnnotations } = await import('../core/import/flatten-annotations');
+  return flattenAnnotations(pdfBytes);
+}
+
 export function createNativePlatform(): Platform {
   const systemModule = loadSystemModule();
   const clock = createNativeClock(systemModule);
@@ -54,7 +60,7 @@ export function createNativePlatform(): Platform {
       clock,
       i18n.t('reminders:notification.channelName'),
     ),
-    pdfRenderer: createNativePdfRenderer(loadPdfModule()),
+    pdfRenderer: createNativePdfRenderer(loadPdfModule(), flattenAnnotationsLazily),
     region: createNativeRegion(),
     screenPrivacy: createNativeScreenPrivacy(),
     secureStore: createNativeSecureStore(),
