@@ -23,7 +23,8 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
 }));
 
-const picker = createNativeFilePicker(createSimulatedSystemModule());
+const systemModule = createSimulatedSystemModule();
+const picker = createNativeFilePicker(systemModule);
 
 function createCacheFile(name) {
   const file = new File(Paths.cache, name);
@@ -59,6 +60,12 @@ describe('FilePicker adapter: files', () => {
   test("uses the copy's name for a photo whose name is null", async () => {
     const photo = await pickPhoto({ uri: createCacheFile('copy.jpg').uri, fileName: null });
     expect(photo.name).toBe('copy.jpg');
+  });
+
+  test('requests no more bytes than the file has', async () => {
+    const { uri } = createCacheFile('copy.jpg');
+    await (await pickPhoto({ uri })).readBytes(1, 2 ** 32);
+    expect(systemModule.readFileRange.mock.lastCall).toEqual([uri, 1, 3]);
   });
 
   test('deletes the copy of a photo', async () => {

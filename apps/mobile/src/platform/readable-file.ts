@@ -12,9 +12,15 @@ export function createReadableFile(
   file: File,
   displayName?: string | null,
 ): ReadableFile {
+  const byteCount = file.size;
   return {
     name: displayName ?? file.name,
-    byteCount: file.size,
-    readBytes: (offset, length) => systemModule.readFileRange(file.uri, offset, length),
+    byteCount,
+    async readBytes(offset, length) {
+      // `length` can come from a damaged header, and Android allocates it before reading.
+      const availableLength = Math.min(length, byteCount - offset);
+      if (availableLength <= 0) return new Uint8Array();
+      return systemModule.readFileRange(file.uri, offset, availableLength);
+    },
   };
 }
