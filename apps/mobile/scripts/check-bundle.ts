@@ -3,9 +3,9 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import type { SourceMapPayload } from 'node:module';
 
+import { isAllowedUse } from './allowed-api-uses';
 import { findFiles } from './project-files';
 import { runExpoTool } from './run-expo-tool';
-import { isUnreachable } from './unreachable-api-uses';
 import { findUnsupportedApiUses } from './unsupported-apis';
 
 const WORKSPACE_SOURCE_PATTERN = /^\/(?:apps|bench|dev|e2e|packages)\/(?!.*node_modules\/)/;
@@ -55,7 +55,7 @@ export function checkBundle(platform: 'android' | 'ios', outputDirectory: string
   assert.deepEqual({ developmentSources }, { developmentSources: [] });
 
   const messages = findUnsupportedApiUses(readFileSync(bundlePath, 'utf8'), sourceMap)
-    .filter((use) => !isUnreachable(use))
+    .filter((use) => !isAllowedUse(use))
     .map(({ apiName, sourcePath }) => `Hermes lacks ${apiName}, used in ${sourcePath}`);
   assert.ok(messages.length === 0, [...new Set(messages)].join('\n'));
 
