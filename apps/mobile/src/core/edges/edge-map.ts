@@ -27,21 +27,34 @@ interface Gradients {
   readonly squaredMagnitudes: Int32Array;
 }
 
+/** Gradients below `MIN_CONTRAST` are left at 0. */
 function computeSobelGradients({ pixels, width }: LumaImage): Gradients {
   'worklet';
+  const minSquaredMagnitude = (MIN_CONTRAST * SOBEL_GAIN) ** 2;
   const horizontal = new Int16Array(pixels.length);
   const vertical = new Int16Array(pixels.length);
   const squaredMagnitudes = new Int32Array(pixels.length);
-  for (let index = width + 1, end = pixels.length - width - 1; index < end; index++) {
-    const above = index - width;
-    const below = index + width;
-    const falling = pixels[below + 1]! - pixels[above - 1]!;
-    const rising = pixels[above + 1]! - pixels[below - 1]!;
-    const x = falling + rising + 2 * (pixels[index + 1]! - pixels[index - 1]!);
-    const y = falling - rising + 2 * (pixels[below]! - pixels[above]!);
+  // The filter is separable, so each column's sum and difference are computed once and slide along.
+  let leftSum = 0;
+  let centerSum = 0;
+  let leftDifference = 0;
+  let centerDifference = 0;
+  for (let index = width - 1, end = pixels.length - width - 1; index < end; index++) {
+    const above = pixels[index + 1 - width]!;
+    const below = pixels[index + 1 + width]!;
+    const rightSum = above + 2 * pixels[index + 1]! + below;
+    const rightDifference = below - above;
+    const x = rightSum - leftSum;
+    const y = leftDifference + 2 * centerDifference + rightDifference;
+    leftSum = centerSum;
+    centerSum = rightSum;
+    leftDifference = centerDifference;
+    centerDifference = rightDifference;
+    const squaredMagnitude = x * x + y * y;
+    if (squaredMagnitude < minSquaredMagnitude) continue;
     horizontal[index] = x;
     vertical[index] = y;
-    squaredMagnitudes[index] = x * x + y * y;
+    squaredMagnitudes[index] = squaredMagnitude;
   }
   return { horizontal, vertical, squaredMagnitudes };
 }
@@ -51,7 +64,6 @@ export function computeEdgeMap(image: LumaImage): EdgeMap {
   'worklet';
   const { width, height } = image;
   const { horizontal, vertical, squaredMagnitudes } = computeSobelGradients(image);
-  const minSquaredMagnitude = (MIN_CONTRAST * SOBEL_GAIN) ** 2;
   const weights = new Float32Array(width * height);
   const directions = new Int16Array(width * height);
   const edgeIndices: number[] = [];
@@ -59,7 +71,7 @@ export function computeEdgeMap(image: LumaImage): EdgeMap {
   for (let y = margin; y < height - margin; y++) {
     for (let index = y * width + margin, end = (y + 1) * width - margin; index < end; index++) {
       const squaredMagnitude = squaredMagnitudes[index]!;
-      if (squaredMagnitude < minSquaredMagnitude) continue;
+      if (squaredMagnitude === 0) continue;
       const gradientX = horizontal[index]!;
       const gradientY = vertical[index]!;
       const stride = gradientX * gradientX > gradientY * gradientY ? 1 : width;

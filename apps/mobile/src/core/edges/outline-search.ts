@@ -25,9 +25,9 @@ function canBeOpposite(first: Contour, second: Contour): boolean {
   return Math.abs(getNormalCosine(first.line, second.line)) >= MIN_OPPOSITE_COSINE;
 }
 
-function reverseSide({ contour, start, end, support, overshoot }: Side): Side {
+function reverseSide({ contour, start, end, support }: Side): Side {
   'worklet';
-  return { contour, start: end, end: start, support, overshoot };
+  return { contour, start: end, end: start, support };
 }
 
 /** Returns the best convex outline that four of `contours` form, or `null` if none looks like a page. */

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { loadNodeSkia } from '../../../test/node/node-skia';
@@ -24,6 +25,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   ({ platform, vault } = await createTestDevice());
   platform.camera.photo = { jpegBytes, rotation: 0 };
+  platform.camera.permission.status = 'granted';
 });
 
 function renderCapture(params = {}) {
@@ -158,9 +160,16 @@ describe('camera', () => {
   test('focuses on a tap', async () => {
     await renderReadyCapture();
 
-    await act(async () => fireGestureHandler(getByGestureTestId('focus'), [{ x: 120, y: 200 }]));
+    const point = { x: 120, y: 200 };
 
-    expect(platform.camera.focusPoints).toEqual([{ x: 120, y: 200 }]);
+    await act(async () =>
+      fireGestureHandler(getByGestureTestId('focus'), [
+        { state: State.BEGAN },
+        { state: State.ACTIVE, ...point },
+      ]),
+    );
+
+    expect(platform.camera.focusPoints).toEqual([point]);
   });
 
   test('stops in the background', async () => {
@@ -172,7 +181,7 @@ describe('camera', () => {
   });
 
   test('offers the system settings when access is refused', async () => {
-    platform.camera.permission.promptResult = 'denied';
+    Object.assign(platform.camera.permission, { status: 'undetermined', promptResult: 'denied' });
     const openSystemSettings = jest.spyOn(platform.appLifecycle, 'openSystemSettings');
     await renderCapture();
 

@@ -77,5 +77,10 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'none',
   },
   prompt: { top: spacing.md, backgroundColor: colors.control },
-  hint: { bottom: spacing.md, backgroundColor: colors.page },
+  hint: {
+    bottom: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
 }));

@@ -10,7 +10,7 @@ import { formatOutlinePath } from '../../core/geometry/outline-path';
 import { CORNER_INDICES } from '../../core/geometry/quadrilateral';
 import { FULL_FRAME_CORNERS, type Quadrilateral, type Size } from '../../core/geometry/shapes';
 import { AnimatedPath } from '../../ui/animated-path';
-import { sizes, useColors } from '../../ui/theme';
+import { radii, spacing, useColors } from '../../ui/theme';
 import { CropHandle } from './crop-handle';
 import { Magnifier } from './magnifier';
 import { RotatedPhoto, type Photo } from './rotated-photo';
@@ -39,7 +39,7 @@ export function CropCanvas({
 }: CropCanvasProps): ReactNode {
   const { t } = useTranslation('capture');
   const colors = useColors();
-  const photoRectangle = fitRectangle(imageSize, canvasSize, sizes.touchTarget / 2);
+  const photoRectangle = fitRectangle(imageSize, canvasSize, spacing.lg);
   const liveCorners = useSharedValue(corners);
   const activeHandle = useSharedValue<CropHandleId | null>(null);
   const dragProps = { photoRectangle, liveCorners, activeHandle };
@@ -57,6 +57,7 @@ export function CropCanvas({
 
   return (
     <View style={StyleSheet.absoluteFill}>
+      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]} />
       <View style={{ left: photoRectangle.x, top: photoRectangle.y, width: photoRectangle.width }}>
         <RotatedPhoto
           photo={photo}
@@ -94,3 +95,14 @@ export function CropCanvas({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: spacing.lg,
+    right: spacing.lg,
+    borderRadius: radii.card,
+  },
+});

@@ -123,7 +123,7 @@ export function CropEditor({ source, form }: CropEditorProps): ReactNode {
 
 const styles = StyleSheet.create({
   canvas: { flex: 1 },
-  footer: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { gap: spacing.md, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, minHeight: 48, paddingHorizontal: spacing.sm },
 });

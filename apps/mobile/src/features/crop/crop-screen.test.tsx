@@ -12,12 +12,12 @@ import { FULL_FRAME_CORNERS } from '../../core/geometry/shapes';
 import { addPhotoPage } from '../../core/scanning/add-page';
 import { editPages, findDraftPage } from '../../core/scanning/draft-pages';
 import { createDraft } from '../../core/scanning/drafts';
-import { sizes } from '../../ui/theme';
+import { spacing } from '../../ui/theme';
 
 const PAGE_FRAME = renderFrame([{ corners: ANGLED_PAGE_CORNERS, textSeed: 1 }]);
 const INITIAL_CORNERS = createCorners([0.1, 0.1], [0.9, 0.1], [0.9, 0.9], [0.1, 0.9]);
 /** Shows an upright photo at 300 × 400 points. */
-const CANVAS_LAYOUT = { width: 300 + sizes.touchTarget, height: 400 + sizes.touchTarget };
+const CANVAS_LAYOUT = { width: 300 + 2 * spacing.lg, height: 400 + 2 * spacing.lg };
 
 async function renderCrop({ frame = PAGE_FRAME, rotation = 0 } = {}) {
   const device = await createTestDevice();

@@ -83,7 +83,7 @@ const useStyles = createStylesHook((colors) => ({
   lens: {
     position: 'absolute',
     left: LENS_MARGIN,
-    top: LENS_MARGIN,
+    top: spacing.lg,
     width: LENS_SIZE,
     height: LENS_SIZE,
     borderRadius: radii.pill,

@@ -17,7 +17,11 @@ import {
 
 import type { CameraViewProps } from '../../core/ports/camera';
 import { takePhoto } from './take-photo';
+import { TemporaryWakeLock } from './temporary-wake-lock';
 import { useAnalysisOutput } from './use-analysis-output';
+
+/** Both systems resume by themselves after a brief interruption. */
+const MAX_INTERRUPTION_MS = 3000;
 
 /** CameraX rejects a focus or torch request when a newer one replaces it or the camera stops. */
 function ignoreCancelledRequest(): void {}
@@ -35,7 +39,16 @@ function DeviceCameraView({
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
   const analysisOutput = useAnalysisOutput(onFrameAnalyzed);
   const [isRunning, setIsRunning] = useState(false);
+  const [isInterrupted, setIsInterrupted] = useState(false);
+  const [photoCount, setPhotoCount] = useState(0);
+  const reportFailure = useEffectEvent(onFailure);
   const { hasTorch, supportsFocusMetering } = device;
+
+  useEffect(() => {
+    if (!isActive || !isInterrupted) return undefined;
+    const timer = setTimeout(() => reportFailure('failed'), MAX_INTERRUPTION_MS);
+    return () => clearTimeout(timer);
+  }, [isActive, isInterrupted]);
 
   // The `torchMode` prop is applied before the session runs, which Android reports as a camera error.
   useEffect(() => {
@@ -46,7 +59,10 @@ function DeviceCameraView({
   }, [isRunning, hasTorch, isTorchOn]);
 
   useImperativeHandle(ref, () => ({
-    takePhoto: () => takePhoto(photoOutput),
+    takePhoto() {
+      setPhotoCount((count) => count + 1);
+      return takePhoto(photoOutput);
+    },
     focusAtPoint(viewPoint) {
       if (isRunning && supportsFocusMetering)
         cameraRef.current?.focusTo(viewPoint).catch(ignoreCancelledRequest);
@@ -54,26 +70,32 @@ function DeviceCameraView({
   }));
 
   return (
-    <Camera
-      ref={cameraRef}
-      device={device}
-      isActive={isActive}
-      outputs={[photoOutput, analysisOutput]}
-      // The photo's resolution outranks the preview's when the camera's format is chosen.
-      constraints={[{ resolutionBias: photoOutput }]}
-      // Frames must be upright on screen, and a phone held flat above a desk has no physical orientation.
-      orientationSource="interface"
-      resizeMode="contain"
-      // Android's default SurfaceView does not support layering, which the outline and the privacy cover need.
-      implementationMode="compatible"
-      onStarted={() => {
-        setIsRunning(true);
-        onReady({ hasTorch });
-      }}
-      onStopped={() => setIsRunning(false)}
-      onError={() => onFailure('failed')}
-      style={StyleSheet.absoluteFill}
-    />
+    <>
+      {isActive && <TemporaryWakeLock key={photoCount} />}
+      <Camera
+        ref={cameraRef}
+        device={device}
+        isActive={isActive}
+        outputs={[photoOutput, analysisOutput]}
+        // The photo's resolution outranks the preview's when the camera's format is chosen.
+        constraints={[{ resolutionBias: photoOutput }]}
+        // Frames must be upright on screen, and a phone held flat above a desk has no physical orientation.
+        orientationSource="interface"
+        resizeMode="contain"
+        // Android's default SurfaceView does not support layering, which the outline and the privacy cover need.
+        implementationMode="compatible"
+        onStarted={() => {
+          setIsRunning(true);
+          setIsInterrupted(false);
+          onReady({ hasTorch });
+        }}
+        onStopped={() => setIsRunning(false)}
+        onInterruptionStarted={() => setIsInterrupted(true)}
+        onInterruptionEnded={() => setIsInterrupted(false)}
+        onError={() => onFailure('failed')}
+        style={StyleSheet.absoluteFill}
+      />
+    </>
   );
 }
 

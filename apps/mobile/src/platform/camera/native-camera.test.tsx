@@ -3,7 +3,8 @@ import { join } from 'node:path';
 
 import { Skia } from '@shopify/react-native-skia';
 import { act, renderAsync } from '@testing-library/react-native';
-import { createRef } from 'react';
+import { useKeepAwake } from 'expo-keep-awake';
+import { createRef, useEffect } from 'react';
 import { Platform } from 'react-native';
 import {
   Camera,
@@ -21,6 +22,7 @@ import { getMaxCornerDistance } from '../../core/geometry/quadrilateral';
 import { readImageSize } from '../../core/imaging/image-header';
 import { createNativeCamera } from './native-camera';
 
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('@shopify/react-native-skia', () => ({ Skia: {} }));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(),
@@ -87,7 +89,8 @@ function sendFrames(frames) {
 
 async function takePhoto(photo) {
   usePhotoOutput.mockReturnValue({ capturePhoto: async () => photo });
-  return (await renderCamera()).getHandle().takePhoto();
+  const { getHandle } = await renderCamera();
+  return act(() => getHandle().takePhoto());
 }
 
 beforeAll(async () => Object.assign(Skia, await loadNodeSkia()));
@@ -161,6 +164,42 @@ describe('session', () => {
     getHandle().focusAtPoint({ x: 10, y: 20 });
 
     expect(focusTo).toHaveBeenCalledWith({ x: 10, y: 20 });
+  });
+});
+
+describe('timeouts', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  test('fails when an interruption lasts 3 s', async () => {
+    const { onFailure } = await renderCamera();
+
+    await act(async () => getCameraProps().onInterruptionStarted('unknown'));
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(onFailure).toHaveBeenCalledWith('failed');
+  });
+
+  test('tolerates a brief interruption', async () => {
+    const { onFailure } = await renderCamera();
+
+    await act(async () => getCameraProps().onInterruptionStarted('unknown'));
+    await act(async () => getCameraProps().onInterruptionEnded());
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(onFailure).not.toHaveBeenCalled();
+  });
+
+  test('lets the screen sleep after a minute without a photo', async () => {
+    const releaseWakeLock = jest.fn();
+    useKeepAwake.mockImplementation(function useWakeLock() {
+      useEffect(() => releaseWakeLock, []);
+    });
+    await renderCamera();
+
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(releaseWakeLock).toHaveBeenCalledTimes(1);
   });
 });
 
