@@ -32,7 +32,7 @@ export async function signIn(page: Page, serverUrl = 'backup.example.com') {
   await pressButton(page, 'Sign in');
 }
 
-export async function fillNewPassphrase(page: Page) {
+async function fillNewPassphrase(page: Page) {
   await fillField(page, 'Backup passphrase', PASSPHRASE);
   await fillField(page, 'Repeat passphrase', PASSPHRASE);
 }

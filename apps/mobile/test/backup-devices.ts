@@ -1,24 +1,23 @@
 import { z } from 'zod';
 
-import { createKeySlot } from '../src/core/access/key-slot';
 import { openBackup, type BackupSource } from '../src/core/backup/backup-reader';
 import { writeAccountSession, type AccountSession } from '../src/core/backup/cloud/account-session';
 import { openCloudSource } from '../src/core/backup/cloud/cloud-source';
 import { updateCloudState } from '../src/core/backup/cloud/cloud-state';
+import { createPassphraseSlot } from '../src/core/backup/passphrase';
 import { stageRestore } from '../src/core/backup/stage-restore';
 import type { Ports } from '../src/core/ports/platform';
 import { openVault } from '../src/core/vault/open-vault';
 import type { Vault } from '../src/core/vault/vault';
 import { createFakeBackupService, type FakeBackupService } from './fakes/fake-backup-service';
+import { createFastKdfPorts } from './test-access';
 import { addTestDocument } from './test-documents';
-import { createTestPorts, type TestPorts } from './test-ports';
+import type { TestPorts } from './test-ports';
 import { createTestVault } from './test-vault';
 
 export const TEST_PASSPHRASE = 'correct horse battery';
 
 const TEST_CREDENTIALS = { email: 'owner@example.com', loginSecret: 'a'.repeat(64) };
-/** The lowest count that a reader accepts. It keeps key derivation out of the tests' duration. */
-const TEST_ITERATION_COUNT = 1000;
 
 export interface CloudDevice {
   readonly ports: TestPorts;
@@ -32,13 +31,7 @@ export async function linkTestAccount(ports: TestPorts, vault: Vault): Promise<A
   const api = ports.backupService.createApi(serverUrl);
   const response = await api[accounts.size === 0 ? 'registerAccount' : 'logIn'](TEST_CREDENTIALS);
   const session = { ...response, serverUrl, email: TEST_CREDENTIALS.email };
-  const vaultKey = vault.getVaultKey();
-  const passphraseSlot = await createKeySlot(
-    ports.crypto,
-    vaultKey,
-    TEST_PASSPHRASE,
-    TEST_ITERATION_COUNT,
-  );
+  const passphraseSlot = await createPassphraseSlot(vault, TEST_PASSPHRASE);
   await writeAccountSession(ports.secureStore, session);
   await updateCloudState(vault, session, () => ({ passphraseSlot }));
   return session;
@@ -49,7 +42,7 @@ export async function createCloudDevice(
   titles: readonly string[],
   backupService = createFakeBackupService(),
 ): Promise<CloudDevice & { documentIds: string[] }> {
-  const ports = { ...(await createTestPorts()), backupService };
+  const ports = { ...(await createFastKdfPorts()), backupService };
   const vault = await createTestVault(ports);
   const documentIds: string[] = [];
   for (const title of titles) documentIds.push(await addTestDocument(vault, { title }));
@@ -65,7 +58,7 @@ export async function restoreVault(ports: Ports, source: BackupSource): Promise<
 /** Restores the cloud backup of `device`'s account on a new device. */
 export async function restoreOnNewDevice(device: CloudDevice): Promise<CloudDevice> {
   const { session } = device;
-  const ports = { ...(await createTestPorts()), backupService: device.ports.backupService };
+  const ports = { ...(await createFastKdfPorts()), backupService: device.ports.backupService };
   await writeAccountSession(ports.secureStore, session);
   return {
     ports,

@@ -15,6 +15,7 @@ const DOT_TONES: Record<BackupSummary['status'], Tone | null> = {
   backedUp: 'success',
   fileSaved: 'success',
   outdated: 'warning',
+  damaged: 'warning',
   conflict: 'danger',
 };
 

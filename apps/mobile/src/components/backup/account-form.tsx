@@ -27,6 +27,8 @@ const MODES = ['login', 'register'] as const;
 interface AccountFormProps {
   readonly heading: BackupHeading;
   readonly canRegister: boolean;
+  /** Prefills the form, so that a self-hosted account is not sent to the default server. */
+  readonly previousAccount: Pick<AccountSession, 'serverUrl' | 'email'> | null;
   /** The error that ended the previous session, or `null`. */
   readonly initialError: unknown;
   readonly onAuthenticated: (session: AccountSession) => Promise<void> | void;
@@ -36,6 +38,7 @@ interface AccountFormProps {
 export function AccountForm({
   heading,
   canRegister,
+  previousAccount,
   initialError,
   onAuthenticated,
 }: AccountFormProps): ReactNode {
@@ -49,8 +52,8 @@ export function AccountForm({
   const [isValidated, setIsValidated] = useState(false);
   const [input, setInput] = useState<AuthenticationInput>({
     mode: 'login',
-    serverUrl: defaultServerUrl ?? '',
-    email: '',
+    serverUrl: previousAccount?.serverUrl ?? defaultServerUrl ?? '',
+    email: previousAccount?.email ?? '',
     password: '',
     repeatedPassword: '',
   });
@@ -103,7 +106,9 @@ export function AccountForm({
           onChange={changeMode}
         />
       )}
-      <LabeledGroup footnote={isRegistering ? t('passwordFootnote', passwordLimit) : undefined}>
+      <LabeledGroup
+        footnote={isRegistering ? t('passwordFootnote', passwordLimit) : t('loginFootnote')}
+      >
         <ListCard>
           <TextField
             label={t('email')}

@@ -4,6 +4,7 @@ import { importAesKey } from '../crypto/aes-gcm';
 import { computeSha256 } from '../crypto/sha256';
 import type { Crypto } from '../ports/crypto';
 import { createBlobCipher, type BlobKind } from '../vault/blob-format';
+import type { BlobReference } from '../vault/blob-store';
 import type { Transaction } from '../vault/sql';
 import { deriveSubkey } from '../vault/vault-keys';
 import { decryptManifest, getPassphraseSlot, type BackupManifest } from './manifest';
@@ -21,7 +22,7 @@ import { transferBlobs, type TransferOptions } from './transfer';
 export interface BackupSource {
   readonly kind: 'file' | 'cloud';
   readonly envelope: Envelope;
-  readObject(hash: string, signal?: AbortSignal): Promise<Uint8Array>;
+  readObject(object: BlobReference, signal?: AbortSignal): Promise<Uint8Array>;
   /** Records, in a vault restored from this source, that the source holds its current state. */
   recordAsLastBackup(transaction: Transaction, backup: OpenedBackup): Promise<void>;
 }
@@ -64,7 +65,11 @@ export async function openBackupWithKey(
   };
 
   const { snapshotHash } = manifest;
-  const snapshotCiphertext = await source.readObject(snapshotHash, signal);
+  const snapshotObject = manifest.objects.find((object) => object.hash === snapshotHash);
+  if (snapshotObject === undefined) {
+    throw new InvalidBackupError('corrupt', `objects must include snapshotHash ${snapshotHash}`);
+  }
+  const snapshotCiphertext = await source.readObject(snapshotObject, signal);
   const snapshot = decodeSnapshot(
     await decryptObject('snapshot', snapshotHash, snapshotCiphertext),
   );
@@ -96,11 +101,11 @@ export async function openBackup(
 /** Reads the blob from the source, verifies it and returns its ciphertext. */
 export async function readVerifiedCiphertext(
   backup: OpenedBackup,
-  { kind, hash }: DocumentBlob,
+  blob: DocumentBlob,
   signal?: AbortSignal,
 ): Promise<Uint8Array> {
-  const ciphertext = await backup.source.readObject(hash, signal);
-  await backup.decryptObject(kind, hash, ciphertext);
+  const ciphertext = await backup.source.readObject(blob, signal);
+  await backup.decryptObject(blob.kind, blob.hash, ciphertext);
   return ciphertext;
 }
 

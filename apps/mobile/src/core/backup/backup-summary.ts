@@ -6,7 +6,7 @@ import { readCloudStatus } from './cloud/cloud-status';
 import { LAST_FILE_BACKUP_SETTING } from './file/file-backup-record';
 
 export type BackupSummary =
-  | { readonly status: 'none' | 'conflict' }
+  | { readonly status: 'none' | 'conflict' | 'damaged' }
   /** `backedUp` means that the server holds the current state, and `fileSaved` that a file does. */
   | { readonly status: 'backedUp' | 'fileSaved'; readonly createdAt: number }
   | { readonly status: 'outdated'; readonly createdAt: number; readonly changeCount: number };
@@ -16,6 +16,7 @@ export async function readBackupSummary({ database, ports }: Vault): Promise<Bac
   const session = await readAccountSession(ports.secureStore);
   const cloud = session === null ? null : await readCloudStatus(database, session);
   if (cloud?.hasConflict) return { status: 'conflict' };
+  if (cloud !== null && cloud.damagedDocumentCount > 0) return { status: 'damaged' };
   const file = await readSetting(database, LAST_FILE_BACKUP_SETTING);
 
   const backups: { status: 'backedUp' | 'fileSaved'; createdAt: number; changeCount: number }[] =

@@ -39,9 +39,9 @@ function replaceReader(readObject) {
 /** Returns the backup with a source that fails after `maxReadCount` objects. */
 function limitReads(maxReadCount) {
   let readCount = 0;
-  return replaceReader(async (hash) => {
+  return replaceReader(async (object) => {
     if (readCount++ >= maxReadCount) throw new Error(`readCount exceeds ${maxReadCount}`);
-    return backup.source.readObject(hash);
+    return backup.source.readObject(object);
   });
 }
 
@@ -95,7 +95,7 @@ test('keeps the active vault, and can resume, after the process is killed at any
 });
 
 test('refuses an object that was replaced by another authentic one', async () => {
-  const swappedBackup = replaceReader(() => backup.source.readObject(backup.blobs[0].hash));
+  const swappedBackup = replaceReader(() => backup.source.readObject(backup.blobs[0]));
   await expect(stageRestore(await createTestPorts(), swappedBackup)).rejects.toMatchObject({
     reason: 'corrupt',
   });

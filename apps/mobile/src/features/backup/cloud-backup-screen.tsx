@@ -26,7 +26,7 @@ function CloudOverview({ session }: { readonly session: AccountSession }): React
           status && (
             <>
               <CloudStatusCard session={session} status={status} />
-              <DamageBanner documentCount={status.lastBackup?.damagedDocumentCount ?? 0} />
+              <DamageBanner documentCount={status.damagedDocumentCount} />
               {status.passphraseSlot !== null && (
                 <BackupOptions session={session} status={status} />
               )}

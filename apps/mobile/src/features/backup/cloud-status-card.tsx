@@ -30,9 +30,8 @@ function useStatusContent(status: CloudStatus): StatusContent {
   const isDueOnWifi = isBackupDue(status, 'wifi');
 
   function formatPendingWork(): string {
-    if (status.changeCount > 0) return t('waiting', { count: status.changeCount });
-    const isPassphrasePending = status.lastBackupAt !== null && !status.isBackedUp;
-    return t(isPassphrasePending ? 'passphraseWaiting' : 'nothingWaiting');
+    if (status.isPassphrasePending) return t('passphraseWaiting');
+    return t('waiting', { count: status.changeCount });
   }
 
   if (isUnreachable) {

@@ -5,7 +5,9 @@ import { AccountForm } from '../../components/backup/account-form';
 import { BackupLayout } from '../../components/backup/backup-layout';
 import type { AccountSession } from '../../core/backup/cloud/account-session';
 import { startSession } from '../../core/backup/cloud/cloud-actions';
+import { readLastAccount } from '../../core/backup/cloud/cloud-state';
 import { useSyncState } from '../../state/use-cloud-backup';
+import { useVaultQuery } from '../../state/use-vault-query';
 import { useVault } from '../../state/vault-context';
 import { LoadingIndicator } from '../../ui/loading-indicator';
 
@@ -18,20 +20,23 @@ export function SessionGuard({ children }: SessionGuardProps): ReactNode {
   const { t } = useTranslation('backup');
   const vault = useVault();
   const { session, error } = useSyncState();
+  const lastAccountQuery = useVaultQuery(['lastBackupAccount'], readLastAccount);
   const heading = { title: t('cloud.title'), subtitle: t('cloud.encrypted') };
 
-  if (session === undefined) {
+  if (session) return children(session);
+  if (session === undefined || lastAccountQuery.isPending) {
     return (
       <BackupLayout heading={heading}>
         <LoadingIndicator />
       </BackupLayout>
     );
   }
-  if (session !== null) return children(session);
+
   return (
     <AccountForm
       heading={heading}
       canRegister
+      previousAccount={lastAccountQuery.data ?? null}
       initialError={error}
       onAuthenticated={(newSession) => startSession(vault, newSession)}
     />

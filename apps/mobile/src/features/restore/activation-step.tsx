@@ -32,6 +32,7 @@ export function ActivationStep({
     async (pin: string) => {
       if (session !== null) await writeAccountSession(platform.secureStore, session);
       await switchToRestoredVault(platform, credentials, pin);
+      credentials.vaultKey.fill(0);
       showSnackbar({ message: t('restored', { count: documentCount }) });
     },
     () => showSnackbar({ message: t('activationFailed') }),

@@ -43,6 +43,7 @@ export function CloudRestoreSteps({
       <AccountForm
         heading={{ ...heading, subtitle: t('loginSubtitle') }}
         canRegister={false}
+        previousAccount={storedSessionQuery.data ?? null}
         initialError={error}
         onAuthenticated={(newSession) => setLogin({ session: newSession, error: null })}
       />

@@ -1,11 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useRoute } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BackupLayout } from '../../components/backup/backup-layout';
 import { ErrorBanner } from '../../components/backup/error-banner';
 import type { BackupSource } from '../../core/backup/backup-reader';
 import { openFileSource } from '../../core/backup/file/file-source';
-import type { PickedFile } from '../../core/ports/file-picker';
 import { usePlatform } from '../../state/platform-context';
 import { useAsyncAction } from '../../state/use-async-action';
 import { ListCard } from '../../ui/card';
@@ -13,32 +13,39 @@ import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { LoadingIndicator } from '../../ui/loading-indicator';
 import { LabeledGroup } from '../../ui/section';
-
-export interface PickedBackupFile {
-  readonly file: PickedFile;
-  readonly source: BackupSource;
-}
+import {
+  discardPendingBackupFile,
+  getPendingBackupFile,
+  hasPendingBackupFile,
+} from './pending-backup-file';
 
 interface SourceStepProps {
   readonly onCloudSelected: () => void;
-  readonly onFileSelected: (pickedFile: PickedBackupFile) => void;
+  readonly onFileSelected: (source: BackupSource) => void;
 }
 
 export function SourceStep({ onCloudSelected, onFileSelected }: SourceStepProps): ReactNode {
   const { t } = useTranslation('backup', { keyPrefix: 'restore' });
   const { filePicker } = usePlatform();
+  const routeKey = useRoute().key;
   const [error, setError] = useState<unknown>(null);
-  const pickAction = useAsyncAction(async () => {
-    setError(null);
-    const file = await filePicker.pickBackupFile();
-    if (file === null) return;
-    try {
-      onFileSelected({ file, source: await openFileSource(file) });
-    } catch (openError) {
-      setError(openError);
-      await file.deleteCopy();
-    }
-  }, setError);
+  const pickAction = useAsyncAction(
+    async () => {
+      setError(null);
+      const file = await getPendingBackupFile(filePicker, routeKey);
+      if (file === null) discardPendingBackupFile(routeKey);
+      else onFileSelected(await openFileSource(file));
+    },
+    (pickError) => {
+      discardPendingBackupFile(routeKey);
+      setError(pickError);
+    },
+  );
+  const resumePick = useEffectEvent(pickAction.run);
+
+  useEffect(() => {
+    if (hasPendingBackupFile(routeKey)) resumePick();
+  }, [routeKey]);
 
   return (
     <BackupLayout heading={{ title: t('title'), subtitle: t('subtitle') }}>

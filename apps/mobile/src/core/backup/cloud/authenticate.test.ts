@@ -1,7 +1,7 @@
 import { beforeAll, expect, test } from 'vitest';
 
-import { createTestPorts } from '../../../../test/test-ports';
-import { authenticateAccount, findAuthenticationProblems } from './authenticate';
+import { createFastKdfPorts } from '../../../../test/test-access';
+import { authenticateAccount, deriveLoginSecret, findAuthenticationProblems } from './authenticate';
 
 const INPUT = {
   mode: 'register',
@@ -15,7 +15,7 @@ let ports;
 let accountId;
 
 beforeAll(async () => {
-  ports = await createTestPorts();
+  ports = await createFastKdfPorts();
   ({ accountId } = await authenticateAccount(ports, INPUT));
 });
 
@@ -27,6 +27,13 @@ test('signs in with the email and password as another keyboard types them', asyn
     password: 'cafe\u0301 au lait',
   };
   expect(await authenticateAccount(ports, input)).toMatchObject({ accountId, email: INPUT.email });
+});
+
+// Changing this derivation would lock every existing account out.
+test('derives the documented login secret', async () => {
+  expect(await deriveLoginSecret(crypto, INPUT.email, INPUT.password)).toBe(
+    'b6c1377b9e2fca1c3ba80abe2ef25b0fa95a2a6f3ff6585094c8d80ae061a097',
+  );
 });
 
 test('signs in when a registration is repeated', async () => {

@@ -7,7 +7,7 @@ import type { BackupSource } from '../backup-reader';
 import { readRevision } from '../change-log';
 import type { AccountSession } from './account-session';
 import { readCloudState, writeCloudState } from './cloud-state';
-import { createRetryingApi } from './retrying-api';
+import { createRetryingApi, sendWithRetries } from './retrying-api';
 
 export class NoCloudBackupError extends Error {
   override readonly name = 'NoCloudBackupError';
@@ -34,14 +34,20 @@ export async function openCloudSource(
     kind: 'cloud',
     manifestHash,
     envelope: parseEnvelope(envelopeBytes),
-    async readObject(hash, readSignal) {
-      const api = createRetryingApi(ports, session, readSignal);
+    async readObject({ hash, byteCount }, readSignal) {
+      const options = {
+        serverUrl: session.serverUrl,
+        signal: readSignal,
+        bodyByteCount: byteCount,
+      };
       try {
-        return await api.getObject(hash);
+        return await sendWithRetries(ports, options, (api) =>
+          api.getAccountApi(session.token).getObject(hash),
+        );
       } catch (error) {
         if (!hasErrorCode(error, 'notFound')) throw error;
         // Another phone's backup deletes the objects that it no longer lists.
-        const account = await api.getAccount();
+        const account = await createRetryingApi(ports, session, readSignal).getAccount();
         if (account.manifestHash !== manifestHash) throw new BackupApiError('manifestChanged');
         throw new InvalidBackupError('corrupt', `The server has no object ${hash}`, error);
       }

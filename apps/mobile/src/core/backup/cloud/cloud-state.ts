@@ -17,7 +17,7 @@ const backupRecordSchema = z.object({
 
 const cloudStateSchema = z.object({
   /** The server and account that the other fields describe. */
-  accountKey: z.string(),
+  account: z.object({ serverUrl: z.string(), accountId: z.string(), email: z.string() }),
   passphraseSlot: keySlotSchema.nullable().default(null),
   /** Increases with each change of the passphrase. */
   keyVersion: z.number().default(0),
@@ -38,7 +38,7 @@ const cloudStateSchema = z.object({
 
 export type CloudState = z.infer<typeof cloudStateSchema>;
 
-export const CLOUD_STATE_SETTING: Setting<CloudState | null> = {
+const CLOUD_STATE_SETTING: Setting<CloudState | null> = {
   key: 'cloudBackup',
   schema: cloudStateSchema.nullable(),
   defaultValue: null,
@@ -49,9 +49,18 @@ export async function readCloudState(
   reader: SqlReader,
   session: AccountSession,
 ): Promise<CloudState> {
-  const accountKey = `${session.serverUrl} ${session.accountId}`;
   const state = await readSetting(reader, CLOUD_STATE_SETTING);
-  return state?.accountKey === accountKey ? state : cloudStateSchema.parse({ accountKey });
+  const { serverUrl, accountId, email } = session;
+  const isSameAccount =
+    state?.account.serverUrl === serverUrl && state.account.accountId === accountId;
+  return isSameAccount
+    ? state
+    : cloudStateSchema.parse({ account: { serverUrl, accountId, email } });
+}
+
+/** Returns the account that this vault last used, also while signed out. */
+export async function readLastAccount({ database }: Vault): Promise<CloudState['account'] | null> {
+  return (await readSetting(database, CLOUD_STATE_SETTING))?.account ?? null;
 }
 
 export function writeCloudState(transaction: Transaction, state: CloudState | null): Promise<void> {

@@ -9,16 +9,21 @@ export interface CloudStatus extends CloudState {
   readonly lastBackupAt: number | null;
   /** The documents, folders and settings whose current state the server does not hold. */
   readonly changeCount: number;
+  /** The documents of the stored backup from which a corrupt blob was omitted. */
+  readonly damagedDocumentCount: number;
+  /** The stored backup still opens with the previous passphrase. */
+  readonly isPassphrasePending: boolean;
   /** The server holds the current state under the current passphrase. */
   readonly isBackedUp: boolean;
   /** The server holds a manifest that this vault did not write and that the user has not overruled. */
   readonly hasConflict: boolean;
 }
 
-export async function deriveCloudStatus(
+export async function readCloudStatus(
   reader: SqlReader,
-  state: CloudState,
+  session: AccountSession,
 ): Promise<CloudStatus> {
+  const state = await readCloudState(reader, session);
   const { remoteManifestHash, lastBackup } = state;
   const storedBackup = lastBackup?.manifestHash === remoteManifestHash ? lastBackup : null;
   const changeCount = await countChangesSince(reader, storedBackup?.revision ?? 0);
@@ -26,19 +31,14 @@ export async function deriveCloudStatus(
     ...state,
     changeCount,
     lastBackupAt: storedBackup?.createdAt ?? null,
+    damagedDocumentCount: storedBackup?.damagedDocumentCount ?? 0,
+    isPassphrasePending: storedBackup !== null && storedBackup.keyVersion !== state.keyVersion,
     isBackedUp: changeCount === 0 && storedBackup?.keyVersion === state.keyVersion,
     hasConflict:
       remoteManifestHash !== null &&
       storedBackup === null &&
       remoteManifestHash !== state.replaceableManifestHash,
   };
-}
-
-export async function readCloudStatus(
-  reader: SqlReader,
-  session: AccountSession,
-): Promise<CloudStatus> {
-  return deriveCloudStatus(reader, await readCloudState(reader, session));
 }
 
 /** A backup that the user started resumes on Wi-Fi or on its own connection. Auto backup needs Wi-Fi. */

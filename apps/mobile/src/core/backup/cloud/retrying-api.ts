@@ -17,6 +17,7 @@ const RETRY_DELAYS_MS = [500, 1500, 4000];
 interface RequestOptions {
   readonly serverUrl: string;
   readonly signal?: AbortSignal;
+  /** The size of the request's or the response's body, if it is known. */
   readonly bodyByteCount?: number;
 }
 

@@ -13,8 +13,8 @@ import {
   TEST_PASSPHRASE,
 } from '../../../../test/backup-devices';
 import { createMemoryFile } from '../../../../test/fakes/memory-file';
+import { createFastKdfPorts } from '../../../../test/test-access';
 import { addTestDocument } from '../../../../test/test-documents';
-import { createTestPorts } from '../../../../test/test-ports';
 import { getBlobPath } from '../../vault/vault-paths';
 import {
   FileVerificationError,
@@ -53,7 +53,7 @@ describe('a saved file', () => {
   });
 
   test('restores on another device', async () => {
-    const vault = await restoreVault(await createTestPorts(), await openBytes(fileBytes));
+    const vault = await restoreVault(await createFastKdfPorts(), await openBytes(fileBytes));
     expect(await listTitles(vault)).toEqual(['Lease', 'Passport']);
     expect(await readBackupSummary(vault)).toMatchObject({ status: 'fileSaved' });
   });

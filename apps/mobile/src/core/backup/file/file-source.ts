@@ -55,7 +55,7 @@ export async function openFileSource(file: ReadableFile): Promise<BackupSource> 
   return {
     kind: 'file',
     envelope,
-    async readObject(hash) {
+    async readObject({ hash }) {
       const range = rangesByHash.get(hash);
       if (range === undefined)
         throw new InvalidBackupError('corrupt', `No object has hash ${hash}`);

@@ -1,0 +1,127 @@
+import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { createCloudDevice, linkTestAccount, TEST_PASSPHRASE } from '../../../test/backup-devices';
+import { createMemoryFile } from '../../../test/fakes/memory-file';
+import { findButton, pressButton } from '../../../test/screen-queries';
+import { activateTestVault, createFastKdfCrypto, TEST_PIN } from '../../../test/test-access';
+import { addTestDocument } from '../../../test/test-documents';
+import { createTestPlatform } from '../../../test/test-platform';
+import { App } from '../../app';
+import { uploadBackup } from '../../core/backup/cloud/upload-backup';
+import { saveBackupFile } from '../../core/backup/file/save-backup-file';
+import { lockVault } from '../../state/lock-store';
+
+let platform;
+
+beforeEach(async () => {
+  const testPlatform = await createTestPlatform();
+  platform = { ...testPlatform, crypto: createFastKdfCrypto(testPlatform.crypto) };
+});
+
+async function enterPin() {
+  await screen.findByLabelText('No digits entered');
+  await waitFor(() => expect(screen.getByLabelText('0')).toBeEnabled());
+  for (const digit of TEST_PIN) await fireEventAsync.press(screen.getByLabelText(digit));
+}
+
+async function fillField(label, text) {
+  await fireEventAsync.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Unlocks a vault with one document, and presses a row of Settings. */
+async function openSettingsRow(name, { isSignedIn = false } = {}) {
+  const vault = await activateTestVault(platform);
+  await addTestDocument(vault, { title: 'Passport' });
+  if (isSignedIn) await linkTestAccount(platform, vault);
+  await vault.close();
+  await renderAsync(<App platform={platform} />);
+  await enterPin();
+  await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
+  await fireEventAsync.press(await screen.findByText(name));
+}
+
+async function createOtherVaultFile() {
+  const { ports, vault } = await createCloudDevice(['Lease', 'Receipt']);
+  await saveBackupFile(vault, await ports.filePicker.pickDirectory(), TEST_PASSPHRASE);
+  return ports.filePicker.savedFiles[0];
+}
+
+test('saves a backup file after the PIN and a repeated passphrase', async () => {
+  await openSettingsRow('Save a backup file');
+  await enterPin();
+  await fillField('Backup passphrase', TEST_PASSPHRASE);
+  await fillField('Repeat passphrase', TEST_PASSPHRASE);
+  await pressButton('Choose where to save');
+
+  await screen.findByText('Backup file saved and checked');
+  expect(platform.filePicker.savedFiles).toHaveLength(1);
+});
+
+describe('Cloud Backup', () => {
+  test('shows the sign-in form with the previous account after a 401', async () => {
+    await openSettingsRow('Cloud Backup', { isSignedIn: true });
+    await screen.findByText('Backed up');
+    platform.backupService.errorCode = 'invalidToken';
+    await act(async () => platform.network.setConnectionType('cellular'));
+
+    expect(await screen.findByLabelText('Email')).toHaveDisplayValue('owner@example.com');
+  });
+
+  test('disables Back up now while offline', async () => {
+    platform.network.setConnectionType('offline');
+    await openSettingsRow('Cloud Backup', { isSignedIn: true });
+
+    await screen.findByText('Offline — backup will run when connected');
+    expect(await findButton('Back up now')).toBeDisabled();
+  });
+
+  test('says how many documents keeping this device drops', async () => {
+    const otherDevice = await createCloudDevice(['Lease', 'Receipt'], platform.backupService);
+    await uploadBackup(otherDevice.vault, otherDevice.session);
+    await openSettingsRow('Cloud Backup', { isSignedIn: true });
+    await pressButton('Keep this device');
+
+    expect(
+      await screen.findByText(/^2 documents in the cloud aren’t on this phone/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Restore', () => {
+  test('says how many documents it drops before it replaces the vault', async () => {
+    platform.filePicker.nextFiles.push(await createOtherVaultFile());
+    await openSettingsRow('Restore a backup');
+    await enterPin();
+    await pressButton(/From a backup file/);
+    await fillField('Backup passphrase', TEST_PASSPHRASE);
+    await pressButton('Restore');
+
+    expect(
+      await screen.findByText(/^1 document on this phone isn’t in the backup/),
+    ).toBeOnTheScreen();
+  });
+
+  test('continues with the picked file after a lock', async () => {
+    platform.filePicker.nextFiles.push(await createOtherVaultFile());
+    await openSettingsRow('Restore a backup');
+    await enterPin();
+    await pressButton(/From a backup file/);
+    await act(async () => lockVault());
+    await enterPin();
+    await screen.findByText('Enter your PIN to restore a backup.');
+    await enterPin();
+
+    expect(await screen.findByText('Saved just now · 2 documents')).toBeOnTheScreen();
+  });
+
+  test('refuses another kind of file, and deletes its copy', async () => {
+    const file = createMemoryFile('notes.txt', new Uint8Array(100));
+    platform.filePicker.nextFiles.push(file);
+    await renderAsync(<App platform={platform} />);
+    await pressButton('Restore a backup');
+    await pressButton(/From a backup file/);
+
+    await screen.findByText(/^That isn’t a Paperlatch backup/);
+    expect(file.isCopyDeleted).toBe(true);
+  });
+});
