@@ -25,11 +25,13 @@ export interface CloudDevice {
   readonly session: AccountSession;
 }
 
-/** Signs the vault's device in to the fake server's one account, and sets `TEST_PASSPHRASE`. */
+/** Signs the vault's device in to the test account, which it registers if necessary, and sets `TEST_PASSPHRASE`. */
 export async function linkTestAccount(ports: TestPorts, vault: Vault): Promise<AccountSession> {
-  const { accounts, defaultServerUrl: serverUrl } = ports.backupService;
+  const serverUrl = ports.backupService.defaultServerUrl;
   const api = ports.backupService.createApi(serverUrl);
-  const response = await api[accounts.size === 0 ? 'registerAccount' : 'logIn'](TEST_CREDENTIALS);
+  const response = await api
+    .registerAccount(TEST_CREDENTIALS)
+    .catch(() => api.logIn(TEST_CREDENTIALS));
   const session = { ...response, serverUrl, email: TEST_CREDENTIALS.email };
   const passphraseSlot = await createPassphraseSlot(vault, TEST_PASSPHRASE);
   await writeAccountSession(ports.secureStore, session);
