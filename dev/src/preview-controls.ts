@@ -1,6 +1,6 @@
 import { getUnlockedVault } from '@paperlatch/mobile/src/core/access/lock-state';
 import type { Vault } from '@paperlatch/mobile/src/core/vault/vault';
-import { setUpVault, useLockStore } from '@paperlatch/mobile/src/state/lock-store';
+import { setUpVault, stopApp, useLockStore } from '@paperlatch/mobile/src/state/lock-store';
 import { addSyntheticDocuments } from '@paperlatch/mobile/test/synthetic-documents';
 
 import type { PreviewPlatform } from './preview-platform';
@@ -54,6 +54,9 @@ export function createPreviewControls(platform: PreviewPlatform): PreviewControl
       clock.advanceTime(durationMs);
     },
     async resetDevice() {
+      const vault = getUnlockedVault(useLockStore.getState());
+      stopApp();
+      await vault?.close();
       await fileStore.deleteAllFiles();
       localStorage.clear();
       location.reload();
