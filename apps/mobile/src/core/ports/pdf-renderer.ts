@@ -8,7 +8,7 @@ export interface PdfDocument {
   close(): Promise<void>;
 }
 
-export type PdfOpenResult =
+type PdfOpenResult =
   | { readonly status: 'opened'; readonly document: PdfDocument }
   | { readonly status: 'passwordRequired' }
   | { readonly status: 'malformed' };

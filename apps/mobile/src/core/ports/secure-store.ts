@@ -1,4 +1,4 @@
-export type AuthenticatedReadResult =
+type AuthenticatedReadResult =
   | { readonly status: 'found'; readonly value: string }
   /** The entry does not exist, or a biometric enrolment change invalidated it. */
   | { readonly status: 'missing' }

@@ -1,4 +1,4 @@
-export interface ShareResult {
+interface ShareResult {
   /** `false` if the receiving app may still be reading the file, as on Android. */
   readonly isFileReleased: boolean;
 }
