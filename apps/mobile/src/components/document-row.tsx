@@ -88,6 +88,7 @@ export function DocumentRow({
       title={document.title}
       titleLineCount={2}
       subtitle={subtitle}
+      subtitleLineCount={1}
       subtitleColor={isSelected ? 'body' : 'secondary'}
       leading={
         <>

@@ -9,6 +9,7 @@ import { useDocumentActions } from '../../state/use-document-actions';
 import { useVaultQuery } from '../../state/use-vault-query';
 import { FloatingBar, FloatingBarItem } from '../../ui/floating-bar';
 import { useBackHandler } from '../../ui/use-back-handler';
+import { PendingOverlay } from './pending-overlay';
 
 interface SelectionBarProps {
   readonly scope: DocumentScope;
@@ -44,6 +45,7 @@ export function SelectionBar({
   const starredIds = useDocumentIds('starred', 'title');
   const documentIds = [...selectedIds];
   const { moveAction, starAction, trashAction } = useDocumentActions(documentIds, onClose);
+  const isPending = moveAction.isPending || starAction.isPending || trashAction.isPending;
   const isEmpty = documentIds.length === 0;
   const isAllSelected = documentIds.length === selectableIds?.size;
   const isAllStarred = !isEmpty && documentIds.every((id) => starredIds?.has(id));
@@ -88,6 +90,9 @@ export function SelectionBar({
           disabled={isEmpty}
           onPress={() => trashAction.run()}
         />
+        {isPending && (
+          <PendingOverlay label={t('selection.pending', { count: documentIds.length })} />
+        )}
       </FloatingBar>
       <FolderPickerSheet
         isOpen={isPickerOpen}
