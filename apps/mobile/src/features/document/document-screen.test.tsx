@@ -66,7 +66,7 @@ test('adds a starred document to the Starred row on Home', async () => {
 
   await pressButton('Star');
   await findButton('Unstar');
-  await pressButton('Back to Home');
+  await pressButton(/^Back/);
 
   expect(await screen.findByText('Expires Mar 2031')).toBeOnTheScreen();
 });
