@@ -148,7 +148,7 @@ describe('a requested backup', () => {
     expect(await readStatus(reopenedVault)).toBe('backedUp');
   });
 
-  test('keeps its refusal on show after the account is read again', async () => {
+  test('keeps its quota error after the account is read again', async () => {
     const { ports, vault, session } = await createCloudDevice(['Lease']);
     ports.backupService.quotaByteCount = 1;
     ports.network.setConnectionType('cellular');
@@ -178,17 +178,34 @@ describe('a conflict', () => {
   test('is resolved by keeping this device', async () => {
     const device = await createConflictingDevices();
     const { vault, session } = device;
-    await keepThisDevice(vault, session, (await readConflict(vault, session)).manifestHash);
+    await keepThisDevice(vault, session, await readConflict(vault, session));
     await getSyncJob(vault).requestRun();
     expect(await listTitles((await restoreOnNewDevice(device)).vault)).toEqual(['Passport']);
   });
 
+  test('keeps the passphrase that another device has changed', async () => {
+    const device = await createCloudDevice(['Lease']);
+    const { ports, vault, session } = device;
+    await uploadBackup(vault, session);
+    const { vault: otherVault } = await restoreOnNewDevice(device);
+    await setCloudPassphrase(otherVault, session, 'a new passphrase');
+    await getSyncJob(otherVault).requestRun();
+    await keepThisDevice(vault, session, await readConflict(vault, session));
+    await getSyncJob(vault).requestRun();
+    const backup = await openBackup(
+      ports.crypto,
+      await openCloudSource(ports, session),
+      'a new passphrase',
+    );
+    expect(backup.manifest.deviceId).toBe(vault.directoryName);
+  });
+
   test('returns if the cloud changes after the user reviewed it', async () => {
     const { vault, session, otherDevice } = await createConflictingDevices();
-    const { manifestHash } = await readConflict(vault, session);
+    const conflict = await readConflict(vault, session);
     await addTestDocument(otherDevice.vault);
     await uploadBackup(otherDevice.vault, otherDevice.session);
-    await keepThisDevice(vault, session, manifestHash);
+    await keepThisDevice(vault, session, conflict);
     expect(await readStatusAfterSync(vault)).toBe('conflict');
   });
 });

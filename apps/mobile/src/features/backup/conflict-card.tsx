@@ -35,7 +35,7 @@ function ConflictChoice({ session, conflict }: ConflictChoiceProps): ReactNode {
   const vault = useVault();
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const keepAction = useAsyncAction(() => keepThisDevice(vault, session, conflict.manifestHash));
+  const keepAction = useAsyncAction(() => keepThisDevice(vault, session, conflict));
   const { local, remote, remoteLoss } = conflict;
   const formatTime = (epochMs: number): string => formatPastInstant(epochMs, vault.ports.clock);
 

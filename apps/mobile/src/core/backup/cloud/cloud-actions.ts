@@ -3,6 +3,7 @@ import { createPassphraseSlot } from '../passphrase';
 import { deleteAccountSession, writeAccountSession, type AccountSession } from './account-session';
 import { updateCloudState, writeCloudState, type CloudState } from './cloud-state';
 import { readCloudStatus } from './cloud-status';
+import type { Conflict } from './conflict';
 import { createRetryingApi } from './retrying-api';
 import { getSyncJob } from './sync-job';
 import { clearBackupRequest } from './sync-run';
@@ -67,11 +68,16 @@ export async function setCloudPassphrase(
 export function keepThisDevice(
   vault: Vault,
   session: AccountSession,
-  manifestHash: string,
+  { manifestHash, laterPassphraseSlot }: Conflict,
 ): Promise<void> {
-  return requestBackup(vault, session, () => ({
+  return requestBackup(vault, session, ({ lastBackup, keyVersion, passphraseSlot }) => ({
     remoteManifestHash: manifestHash,
     replaceableManifestHash: manifestHash,
+    // Another device's passphrase change must survive, unless this device has an unsent one.
+    passphraseSlot:
+      lastBackup?.keyVersion === keyVersion
+        ? (laterPassphraseSlot ?? passphraseSlot)
+        : passphraseSlot,
   }));
 }
 

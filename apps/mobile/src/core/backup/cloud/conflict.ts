@@ -1,5 +1,6 @@
 import { InvalidBackupError } from '@paperlatch/backup-protocol';
 
+import type { KeySlot } from '../../access/key-slot';
 import type { Vault } from '../../vault/vault';
 import { openBackupWithKey } from '../backup-reader';
 import { decodeSnapshot } from '../snapshot';
@@ -14,7 +15,9 @@ export interface Conflict {
   readonly local: { readonly changedAt: number | null; readonly documentCount: number };
   readonly remote: { readonly createdAt: number; readonly documentCount: number };
   /** `rolledBack` means a generation below the highest that this vault has seen. */
-  readonly cause: 'otherDevice' | 'otherVault' | 'rolledBack';
+  readonly cause: 'otherDevice' | 'otherVault' | 'rolledBack' | 'corrupt';
+  /** The slot of a later backup of this vault, whose passphrase may have been changed. */
+  readonly laterPassphraseSlot?: KeySlot;
   /** What keeping this device drops from the cloud. */
   readonly remoteLoss: DataLoss;
 }
@@ -42,13 +45,15 @@ export async function readConflict(vault: Vault, session: AccountSession): Promi
     remote: { createdAt, documentCount },
   };
   if (backup === null) {
-    return { ...summary, cause: 'otherVault', remoteLoss: { documentCount, editCount: 0 } };
+    const cause = source.envelope.header.vaultId === vault.id ? 'corrupt' : 'otherVault';
+    return { ...summary, cause, remoteLoss: { documentCount, editCount: 0 } };
   }
   const { lastBackup } = await readCloudState(database, session);
   const isRolledBack = backup.manifest.generation < (lastBackup?.generation ?? 0);
   return {
     ...summary,
     cause: isRolledBack ? 'rolledBack' : 'otherDevice',
+    laterPassphraseSlot: isRolledBack ? undefined : backup.manifest.passphraseSlot,
     remoteLoss: computeDataLoss(backup.snapshot, localSnapshot),
   };
 }
