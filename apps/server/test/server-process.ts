@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-export interface ServerProcess {
+interface ServerProcess {
   readonly url: string;
   readonly logLines: readonly string[];
   /** Sends SIGTERM and returns the exit code. */

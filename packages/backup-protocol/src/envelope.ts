@@ -23,7 +23,7 @@ const envelopeHeaderSchema = z.object({
   passphraseSlot: z.unknown(),
   objectHashes: z.array(hashSchema).max(MAX_OBJECT_COUNT),
 });
-export type EnvelopeHeader = z.infer<typeof envelopeHeaderSchema>;
+type EnvelopeHeader = z.infer<typeof envelopeHeaderSchema>;
 
 export interface Envelope {
   readonly bytes: Uint8Array;
@@ -32,7 +32,7 @@ export interface Envelope {
   readonly associatedData: Uint8Array;
 }
 
-export type InvalidBackupReason = 'notABackup' | 'newerFormat' | 'truncated' | 'corrupt';
+type InvalidBackupReason = 'notABackup' | 'newerFormat' | 'truncated' | 'corrupt';
 
 export class InvalidBackupError extends Error {
   override readonly name = 'InvalidBackupError';

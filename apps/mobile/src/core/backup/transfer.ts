@@ -3,7 +3,7 @@ import { sumByteCounts } from './free-space';
 import type { DocumentBlob } from './snapshot';
 
 /** Bounds the requests in flight, and with them the blobs in memory. */
-export const TRANSFER_CONCURRENCY = 4;
+const TRANSFER_CONCURRENCY = 4;
 
 export type TransferPhase = 'uploading' | 'writing' | 'verifying' | 'restoring' | 'indexing';
 

@@ -21,7 +21,7 @@ export interface AuthenticationInput {
   readonly repeatedPassword: string;
 }
 
-export interface AuthenticationProblems {
+interface AuthenticationProblems {
   readonly serverUrl?: 'malformed' | 'insecure';
   readonly email?: 'malformed';
   readonly password?: 'empty' | 'tooShort';
