@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { afterAll, describe, expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { createWordsFromText } from '../../../test/fakes/fake-text-recognizer';
 import { loadNodeSkia } from '../../../test/node/node-skia';
@@ -69,24 +69,21 @@ test.each([
   },
 );
 
-describe('with Tesseract', async () => {
+test('reads a receipt that lies on its side, with real OCR', async () => {
   const skia = await loadNodeSkia();
   const textRecognizer = createNodeTextRecognizer(skia);
-  afterAll(() => textRecognizer.terminateWorker());
-
-  test('reads a receipt that lies on its side', async () => {
-    const vault = await createTestVault({ ...(await createTestPorts()), textRecognizer });
-    const { bytes, ...size } = transcodeImage(skia, readFileSync(RECEIPT_PATH), {
-      maxLongEdgePx: 700,
-      rotation: 270,
-    });
-
-    const { text } = await vault.blobs.runWithLease(async (lease) => {
-      const page = await writeTestPage(vault, lease, 0, '');
-      const blobs = { ...page.blobs, image: await lease.writeBlob('image', bytes) };
-      return recognizePage(vault, { ...page, ...size, blobs });
-    });
-
-    expect(text).toContain('Wall plugs   3.20');
+  onTestFinished(() => textRecognizer.terminateWorker());
+  const vault = await createTestVault({ ...(await createTestPorts()), textRecognizer });
+  const { bytes, ...size } = transcodeImage(skia, readFileSync(RECEIPT_PATH), {
+    maxLongEdgePx: 700,
+    rotation: 270,
   });
+
+  const { text } = await vault.blobs.runWithLease(async (lease) => {
+    const page = await writeTestPage(vault, lease, 0, '');
+    const blobs = { ...page.blobs, image: await lease.writeBlob('image', bytes) };
+    return recognizePage(vault, { ...page, ...size, blobs });
+  });
+
+  expect(text).toContain('Wall plugs   3.20');
 });
