@@ -55,27 +55,27 @@ function findPrintedName(lines: readonly string[], role: NameRole): string | und
 }
 
 /** The machine-readable name is the more reliable one, but only the printed name has its accents. */
-function findName(
-  lines: readonly string[],
-  zone: MachineReadableZone | undefined,
-  role: NameRole,
-): string | undefined {
-  const printedName = findPrintedName(lines, role);
-  const zoneName = zone?.[role] ?? undefined;
-  const getLetters = (name = ''): string => foldText(name).replace(/[^a-z]/g, '');
-  return zoneName === undefined || getLetters(zoneName) === getLetters(printedName)
+function chooseSpelling(printedName: string, zoneName: string): string {
+  const getLetters = (name: string): string => foldText(name).replace(/[^a-z]/g, '');
+  return zoneName === '' || getLetters(zoneName) === getLetters(printedName)
     ? printedName
     : zoneName;
+}
+
+function getFirstName(givenNames: string): string {
+  return givenNames.replace(/^(?:mrs?|ms|miss|dr) /i, '').split(' ')[0] ?? '';
 }
 
 function findHolderName(
   lines: readonly string[],
   zone: MachineReadableZone | undefined,
 ): string | null {
-  const surname = findName(lines, zone, 'surname');
-  if (surname === undefined) return null;
-  const givenNames = findName(lines, zone, 'givenNames') ?? '';
-  const [firstName = ''] = givenNames.replace(/^(?:mrs?|ms|miss|dr) /i, '').split(' ');
+  const surname = chooseSpelling(findPrintedName(lines, 'surname') ?? '', zone?.surname ?? '');
+  if (surname === '') return null;
+  const firstName = chooseSpelling(
+    getFirstName(findPrintedName(lines, 'givenNames') ?? ''),
+    getFirstName(zone?.givenNames ?? ''),
+  );
   return [firstName, surname].map(convertToTitleCase).join(' ').trim();
 }
 
