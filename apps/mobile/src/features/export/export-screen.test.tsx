@@ -5,6 +5,9 @@ import { addTestDocument } from '../../../test/test-documents';
 import { listPages } from '../../core/documents/page-repository';
 import { getBlobPath } from '../../core/vault/vault-paths';
 
+/** Longer than the timers that FlashList and the tab navigator start when they mount. */
+const MOUNT_TIMER_DELAY_MS = 50;
+
 let device: TestDevice;
 let documentId: string;
 
@@ -16,9 +19,14 @@ beforeEach(async () => {
   });
 });
 
+function waitForMountTimers() {
+  return act(() => new Promise((resolve) => setTimeout(resolve, MOUNT_TIMER_DELAY_MS)));
+}
+
 async function openSheet(documentIds = [documentId]) {
   await renderRoute(device, 'Export', { documentIds });
   await screen.findAllByRole('checkbox');
+  await waitForMountTimers();
 }
 
 async function pressControl(role: string, name: string | RegExp) {
@@ -32,6 +40,7 @@ async function hideAccountNumber() {
   await pressControl('button', 'Close');
   await pressControl('button', 'Done');
   await screen.findByText('1 area');
+  await waitForMountTimers();
 }
 
 /** Suspends the next export after it creates its file, and returns the function that resumes it. */
@@ -56,7 +65,7 @@ async function expectSharedFileNames(expectedNames: string[]) {
   await waitFor(() => {
     expect(shareSheet.sharedFiles.map(({ name }) => name)).toEqual(expectedNames);
     expect(temporaryFileStore.listFilePaths()).toEqual([]);
-    expect(screen.queryByRole('button', { busy: true })).toBeNull();
+    expect(screen.queryByRole('button', { busy: true })).not.toBeOnTheScreen();
   });
 }
 
@@ -75,7 +84,7 @@ test('shares a typed file name in its safe form', async () => {
 test('closes after sharing', async () => {
   await openSheet();
   await pressControl('button', 'Share 2 pages');
-  await waitFor(() => expect(screen.queryByLabelText('File name')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('File name')).not.toBeOnTheScreen());
 });
 
 test('shows the ZIP extension for several JPEGs', async () => {
@@ -99,6 +108,7 @@ test('leaves out a document that is deselected', async () => {
 
 test('says that there is nothing to share if the documents are gone', async () => {
   await renderRoute(device, 'Export', { documentIds: ['missing'] });
+  await waitForMountTimers();
   expect(await screen.findByText('There’s nothing to share')).toBeOnTheScreen();
 });
 
