@@ -1,19 +1,28 @@
+import { setTimeout as waitForTimeout } from 'node:timers/promises';
+
 import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { createCloudDevice, linkTestAccount, TEST_PASSPHRASE } from '../../../test/backup-devices';
 import { createMemoryFile } from '../../../test/fakes/memory-file';
+import { renderRoute } from '../../../test/render-route';
 import { findButton, pressButton } from '../../../test/screen-queries';
 import { activateTestVault, createFastKdfCrypto, TEST_PIN } from '../../../test/test-access';
 import { addTestDocument } from '../../../test/test-documents';
 import { createTestPlatform } from '../../../test/test-platform';
 import { App } from '../../app';
+import { startAutoBackup } from '../../core/backup/auto-backup';
+import { getSyncJob } from '../../core/backup/cloud/sync-job';
 import { uploadBackup } from '../../core/backup/cloud/upload-backup';
 import { saveBackupFile } from '../../core/backup/file/save-backup-file';
-import { lockVault } from '../../state/lock-store';
+import { launchApp, lockVault, setUpVault, stopApp, useLockStore } from '../../state/lock-store';
+
+/** The tab navigator updates its state from a timer after a tab changes. */
+const TAB_TRANSITION_MS = 200;
 
 let platform;
 
 beforeEach(async () => {
+  stopApp();
   const testPlatform = await createTestPlatform();
   platform = { ...testPlatform, crypto: createFastKdfCrypto(testPlatform.crypto) };
 });
@@ -28,16 +37,26 @@ async function fillField(label, text) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
 }
 
-/** Unlocks a vault with one document, and presses a row of Settings. */
-async function openSettingsRow(name, { isSignedIn = false } = {}) {
-  const vault = await activateTestVault(platform);
+/** Sets up a vault with one document, and renders `routeName` once the sync job is idle. */
+async function openRoute(routeName) {
+  await launchApp(platform);
+  await setUpVault(platform, { pin: TEST_PIN, autoLockDelaySeconds: 60, biometricPrompt: null });
+  const { vault } = useLockStore.getState();
   await addTestDocument(vault, { title: 'Passport' });
-  if (isSignedIn) await linkTestAccount(platform, vault);
-  await vault.close();
+  await linkTestAccount(platform, vault);
+  await startAutoBackup(vault);
+  await renderRoute({ platform, vault }, routeName);
+  await act(() => getSyncJob(vault).requestRun());
+  return vault;
+}
+
+async function openRestoreInApp() {
+  await (await activateTestVault(platform)).close();
   await renderAsync(<App platform={platform} />);
   await enterPin();
   await fireEventAsync.press(await screen.findByRole('tab', { name: 'Settings' }));
-  await fireEventAsync.press(await screen.findByText(name));
+  await act(() => waitForTimeout(TAB_TRANSITION_MS));
+  await fireEventAsync.press(await screen.findByText('Restore a backup'));
 }
 
 async function createOtherVaultFile() {
@@ -47,7 +66,7 @@ async function createOtherVaultFile() {
 }
 
 test('saves a backup file after the PIN and a repeated passphrase', async () => {
-  await openSettingsRow('Save a backup file');
+  await openRoute('SaveBackupFile');
   await enterPin();
   await fillField('Backup passphrase', TEST_PASSPHRASE);
   await fillField('Repeat passphrase', TEST_PASSPHRASE);
@@ -59,17 +78,17 @@ test('saves a backup file after the PIN and a repeated passphrase', async () => 
 
 describe('Cloud Backup', () => {
   test('shows the sign-in form with the previous account after a 401', async () => {
-    await openSettingsRow('Cloud Backup', { isSignedIn: true });
+    const vault = await openRoute('CloudBackup');
     await screen.findByText('Backed up');
     platform.backupService.errorCode = 'invalidToken';
-    await act(async () => platform.network.setConnectionType('cellular'));
+    await act(() => getSyncJob(vault).requestRun());
 
     expect(await screen.findByLabelText('Email')).toHaveDisplayValue('owner@example.com');
   });
 
   test('disables Back up now while offline', async () => {
     platform.network.setConnectionType('offline');
-    await openSettingsRow('Cloud Backup', { isSignedIn: true });
+    await openRoute('CloudBackup');
 
     await screen.findByText('Offline — backup will run when connected');
     expect(await findButton('Back up now')).toBeDisabled();
@@ -78,7 +97,7 @@ describe('Cloud Backup', () => {
   test('says how many documents keeping this device drops', async () => {
     const otherDevice = await createCloudDevice(['Lease', 'Receipt'], platform.backupService);
     await uploadBackup(otherDevice.vault, otherDevice.session);
-    await openSettingsRow('Cloud Backup', { isSignedIn: true });
+    await openRoute('CloudBackup');
     await pressButton('Keep this device');
 
     expect(
@@ -90,7 +109,7 @@ describe('Cloud Backup', () => {
 describe('Restore', () => {
   test('says how many documents it drops before it replaces the vault', async () => {
     platform.filePicker.nextFiles.push(await createOtherVaultFile());
-    await openSettingsRow('Restore a backup');
+    await openRoute('Restore');
     await enterPin();
     await pressButton(/From a backup file/);
     await fillField('Backup passphrase', TEST_PASSPHRASE);
@@ -103,7 +122,7 @@ describe('Restore', () => {
 
   test('continues with the picked file after a lock', async () => {
     platform.filePicker.nextFiles.push(await createOtherVaultFile());
-    await openSettingsRow('Restore a backup');
+    await openRestoreInApp();
     await enterPin();
     await pressButton(/From a backup file/);
     await act(async () => lockVault());
