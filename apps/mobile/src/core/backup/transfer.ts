@@ -2,8 +2,8 @@ import { assertNotAborted } from './backup-errors';
 import { sumByteCounts } from './free-space';
 import type { DocumentBlob } from './snapshot';
 
-/** Bounds the requests in flight, and with them the blobs in memory. */
-const TRANSFER_CONCURRENCY = 4;
+/** Bounds the objects in transit, and with them the blobs in memory. */
+export const TRANSFER_CONCURRENCY = 4;
 
 export type TransferPhase = 'uploading' | 'writing' | 'verifying' | 'restoring' | 'indexing';
 

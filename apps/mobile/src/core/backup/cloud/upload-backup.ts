@@ -1,10 +1,11 @@
 import { InvalidBackupError, parseEnvelope } from '@paperlatch/backup-protocol';
+import pLimit from 'p-limit';
 
 import { hasErrorCode } from '../../ports/backup-api';
 import type { Vault } from '../../vault/vault';
 import { copyMissingBlobs, runWithBackupContents } from '../backup-writer';
 import { decryptManifest, type BackupManifest } from '../manifest';
-import type { TransferOptions } from '../transfer';
+import { TRANSFER_CONCURRENCY, type TransferOptions } from '../transfer';
 import type { AccountSession } from './account-session';
 import { recordRemoteManifest, updateCloudState } from './cloud-state';
 import { readCloudStatus, type CloudStatus } from './cloud-status';
@@ -13,6 +14,8 @@ import { prunePurgedDocuments } from './prune-backup';
 import { createRetryingApi } from './retrying-api';
 
 const MAX_ATTEMPT_COUNT = 3;
+/** The blobs that are checked with HEAD and read ahead, so that no upload waits for either. */
+const PREFETCH_COUNT = 2;
 
 type UploadResult = 'backedUp' | 'conflict';
 
@@ -38,6 +41,8 @@ async function uploadChanges(context: UploadContext, status: CloudStatus): Promi
   const listedHashes = new Set(remoteManifest?.objects.map((object) => object.hash));
   const generation = Math.max(remoteManifest?.generation ?? 0, lastBackup?.generation ?? 0) + 1;
 
+  const limitUploads = pLimit(TRANSFER_CONCURRENCY);
+
   await runWithBackupContents(vault, async (contents) => {
     // The leftovers of interrupted backups count against the quota.
     await deleteUnreferencedObjects(api, new Set(contents.blobs.map((blob) => blob.hash)));
@@ -46,8 +51,9 @@ async function uploadChanges(context: UploadContext, status: CloudStatus): Promi
       contents,
       {
         phase: 'uploading',
+        concurrency: TRANSFER_CONCURRENCY + PREFETCH_COUNT,
         hasObject: async (hash) => listedHashes.has(hash) || api.hasObject(hash),
-        writeObject: (hash, bytes) => api.putObject(hash, bytes, 'blob'),
+        writeObject: (hash, bytes) => limitUploads(() => api.putObject(hash, bytes, 'blob')),
       },
       context,
     );
