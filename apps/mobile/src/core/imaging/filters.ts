@@ -72,10 +72,11 @@ function getThresholdParameters(
 function getFilterParameters(filter: PageFilter, lighting: Lighting, size: Size): FilterParameters {
   if (filter === 'blackAndWhite') return getThresholdParameters(lighting, size);
   const darkestReflectance = getPercentile(lighting.reflectance.values, 0.002) / 255;
+  const inkBlackPoint = Math.min(MAX_BLACK_POINT, BLACK_POINT_RATIO * darkestReflectance);
   return {
     divisor: lighting.illumination,
     channelWeights: filter === 'grayscale' ? GRAY_WEIGHTS : COLOR_WEIGHTS,
-    blackPoint: Math.min(MAX_BLACK_POINT, BLACK_POINT_RATIO * darkestReflectance),
+    blackPoint: lighting.material === 'darkCard' ? 0 : inkBlackPoint,
     whitePoint: lighting.material === 'paper' ? PAPER_WHITE_POINT : 1,
   };
 }

@@ -5,6 +5,10 @@ import { computeChromaticity } from './printed-areas';
 export type PageMaterial = 'paper' | 'tintedCard' | 'darkCard';
 
 const STROKE_WIDTH_PX = 3;
+const MIN_STROKE_CONTRAST_RATIO = 0.3;
+const MIN_LIGHT_PRINT_FRACTION = 0.002;
+/** A camera's automatic exposure keeps paper above this luma. */
+const MIN_PAPER_LUMA = 50;
 /** No lamp makes white paper more saturated than this. */
 const MAX_CAST_SATURATION = 0.55;
 /** Light print is legible only on a background below this luma. */
@@ -17,15 +21,31 @@ const CARD_ASPECT_RATIO = 85.6 / 53.98;
 const CARD_ASPECT_TOLERANCE = 0.08;
 const MIN_PORTRAIT_AREA_FRACTION = 0.07;
 
-/** Returns whether thin strokes are mostly lighter than their surroundings. */
-function hasLightPrint({ values }: Plane): boolean {
-  let skewness = 0;
-  for (let index = STROKE_WIDTH_PX; index < values.length - STROKE_WIDTH_PX; index++) {
-    const contrast =
-      2 * values[index]! - values[index - STROKE_WIDTH_PX]! - values[index + STROKE_WIDTH_PX]!;
-    skewness += contrast * contrast * contrast;
+/** Counts the pixels of thin strokes that are lighter (`sign` 1) or darker (-1) than the page's median. */
+function countStrokePixels({ values, width }: Plane, medianLuma: number, sign: 1 | -1): number {
+  const hasContrast = (value: number, reference: number): boolean =>
+    sign * (value - reference) > MIN_STROKE_CONTRAST_RATIO * Math.max(value, reference);
+  const rowOffset = STROKE_WIDTH_PX * width;
+  const isRidge = (index: number, offset: number): boolean =>
+    hasContrast(values[index]!, values[index - offset]!) &&
+    hasContrast(values[index]!, values[index + offset]!);
+
+  let pixelCount = 0;
+  for (let index = rowOffset; index < values.length - rowOffset; index++) {
+    if (!hasContrast(values[index]!, medianLuma)) continue;
+    if (isRidge(index, STROKE_WIDTH_PX) || isRidge(index, rowOffset)) pixelCount++;
   }
-  return skewness > 0;
+  return pixelCount;
+}
+
+/** Tells a dark card from white paper in dim light by its light print. */
+function hasDarkBackground(luma: Plane): boolean {
+  const medianLuma = getPercentile(luma.values, 0.5);
+  if (medianLuma < MIN_PAPER_LUMA) return true;
+  if (medianLuma > MAX_DARK_CARD_LUMA) return false;
+  const excessCount =
+    countStrokePixels(luma, medianLuma, 1) - countStrokePixels(luma, medianLuma, -1);
+  return excessCount > MIN_LIGHT_PRINT_FRACTION * luma.values.length;
 }
 
 function getMedianSaturation(cells: Rgb<Plane>): number {
@@ -70,7 +90,7 @@ export function classifyMaterial(
   backgroundCells: Rgb<Plane>,
   printMask: Plane,
 ): PageMaterial {
-  const isDark = getPercentile(luma.values, 0.5) < MAX_DARK_CARD_LUMA && hasLightPrint(luma);
+  const isDark = hasDarkBackground(luma);
   if (isDark || getMedianSaturation(backgroundCells) > MAX_CAST_SATURATION) return 'darkCard';
   const isTinted = getChromaDeviation(backgroundCells, printMask) > MAX_PAPER_CHROMA_DEVIATION;
   return isTinted && hasCardLayout(printMask) ? 'tintedCard' : 'paper';

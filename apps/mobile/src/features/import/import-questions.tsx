@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { SecretField } from '../../components/backup/secret-field';
 import { MAX_PAGE_COUNT } from '../../core/documents/page';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
@@ -9,7 +10,6 @@ import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { StateCard } from '../../ui/state-card';
 import { Text } from '../../ui/text';
-import { TextField } from '../../ui/text-field';
 import { spacing } from '../../ui/theme';
 import { ImportLayout, type ImportStepProps } from './import-layout';
 import type { CombineQuestion, PasswordQuestion, SplitQuestion } from './import-step';
@@ -108,15 +108,11 @@ export function PasswordPrompt({
         message={t('password.message', { fileName })}
       />
       <ListCard>
-        <TextField
+        <SecretField
           autoFocus
-          secureTextEntry
           label={t('password.label')}
           error={isRetry && password === '' ? t('password.incorrect') : null}
           value={password}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
           returnKeyType="go"
           onChangeText={setPassword}
           onSubmitEditing={submitPassword}
