@@ -19,6 +19,15 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 2000 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 100, height: 66 }),
 }));
+// The test renderer has no native view tags, so Reanimated cannot observe a scroll view.
+jest.mock('react-native-reanimated', () => {
+  const reanimated = jest.requireActual('react-native-reanimated');
+  return {
+    __esModule: true,
+    ...reanimated,
+    useScrollViewOffset: () => reanimated.useSharedValue(0),
+  };
+});
 
 // Expo installs a decoder for UTF-8 only, and CanvasKit also needs UTF-16.
 Object.assign(globalThis, { TextDecoder });

@@ -22,7 +22,8 @@ const GRAY_WEIGHTS: Rgb<Rgb<number>> = [LUMA_WEIGHTS, LUMA_WEIGHTS, LUMA_WEIGHTS
 const PAPER_WHITE_POINT = 0.94;
 const MAX_BLACK_POINT = 0.4;
 /** The black point's fraction of the darkest reflectance, which reduction has blended with paper. */
-const BLACK_POINT_RATIO = 0.6;
+const STROKE_BLACK_POINT_RATIO = 0.6;
+const DARKEST_STROKE_FRACTION = 0.002;
 
 /** On blank paper, B&W keeps any print below this reflectance. */
 const THRESHOLD_WHITE_POINT = 0.92;
@@ -69,16 +70,22 @@ function getThresholdParameters(
   };
 }
 
+function chooseLevels(lighting: Lighting): Pick<FilterParameters, 'blackPoint' | 'whitePoint'> {
+  const { reflectance, material, minAreaReflectance } = lighting;
+  const strokeReflectance = getPercentile(reflectance.values, DARKEST_STROKE_FRACTION) / 255;
+  return {
+    blackPoint: Math.min(
+      STROKE_BLACK_POINT_RATIO * strokeReflectance,
+      MAX_BLACK_POINT * minAreaReflectance,
+    ),
+    whitePoint: material === 'paper' ? PAPER_WHITE_POINT : 1,
+  };
+}
+
 function getFilterParameters(filter: PageFilter, lighting: Lighting, size: Size): FilterParameters {
   if (filter === 'blackAndWhite') return getThresholdParameters(lighting, size);
-  const darkestReflectance = getPercentile(lighting.reflectance.values, 0.002) / 255;
-  const inkBlackPoint = Math.min(MAX_BLACK_POINT, BLACK_POINT_RATIO * darkestReflectance);
-  return {
-    divisor: lighting.illumination,
-    channelWeights: filter === 'grayscale' ? GRAY_WEIGHTS : COLOR_WEIGHTS,
-    blackPoint: lighting.material === 'darkCard' ? 0 : inkBlackPoint,
-    whitePoint: lighting.material === 'paper' ? PAPER_WHITE_POINT : 1,
-  };
+  const channelWeights = filter === 'grayscale' ? GRAY_WEIGHTS : COLOR_WEIGHTS;
+  return { divisor: lighting.illumination, channelWeights, ...chooseLevels(lighting) };
 }
 
 function createInvertedImage(scope: SkiaScope, channels: Rgb<Plane>): SkImage {

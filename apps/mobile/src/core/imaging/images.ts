@@ -65,6 +65,11 @@ export function createImageFromRgbaPixels(
   return scope.track(image);
 }
 
+/** Returns the RGBA values of the top left pixel, or `null` if the image cannot be decoded. */
+export function readFirstPixel(image: SkImage): Uint8Array | Float32Array | null {
+  return image.readPixels(0, 0, { width: 1, height: 1, ...RGBA_FORMAT });
+}
+
 export function readRgbaPixels(image: SkImage): Uint8Array {
   const pixels = image.readPixels(0, 0, { ...getImageSize(image), ...RGBA_FORMAT });
   if (pixels === null) throw new Error('Skia cannot read the pixels of the image');

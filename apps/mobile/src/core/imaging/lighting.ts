@@ -18,6 +18,12 @@ export const LIGHTING_LONG_EDGE_PX = 320;
 /** Half the width of the widest stroke that counts as text. */
 export const TEXT_RADIUS_PX = 3;
 const CELL_SIZE_PX = 4;
+/** A smaller printed area is a logo or a bullet. */
+const MIN_AREA_FRACTION = 0.01;
+const MIN_WHITE_PAPER_LEVEL = 245;
+/** White paper has a shadow if this fraction of it is below this level. */
+const MIN_SHADOW_FRACTION = 0.05;
+const MAX_SHADOW_LEVEL = 230;
 const MAX_DARK_CARD_GAIN = 1.3;
 /** The share of a tinted background's median hue that is attributed to the lamp. */
 const TINT_CAST_SHARE = 0.6;
@@ -28,6 +34,12 @@ export interface Lighting {
   readonly illumination: Rgb<Plane>;
   /** The page's luma divided by the illumination's, of 255. */
   readonly reflectance: Plane;
+  /** The lowest reflectance in any channel of a printed area, from 0 to 1. */
+  readonly minAreaReflectance: number;
+}
+
+function dividePlanes(dividend: Plane, divisor: Plane): Plane {
+  return mapPlane(dividend, (value, index) => (255 * value) / divisor.values[index]!);
 }
 
 /** A dark card shows no white to measure, so only its exposure is corrected. */
@@ -55,22 +67,41 @@ function estimateIllumination(page: Rgb<Plane>, luma: Plane): Omit<Lighting, 're
   const cells = mapChannels(background, (channel) => averageCells(channel, CELL_SIZE_PX));
   const cellMask = findPrintedAreas(cells);
   const material = classifyMaterial(luma, cells, cellMask);
-  if (material === 'darkCard') return { material, illumination: createUniformIllumination(luma) };
+  if (material === 'darkCard') {
+    return { material, illumination: createUniformIllumination(luma), minAreaReflectance: 0 };
+  }
 
+  const blankCells = mapChannels(cells, (channel) => inpaintPlane(channel, cellMask));
   const mask = expandCells(cellMask, CELL_SIZE_PX, luma).values;
   const blankPage = mapChannels(background, (channel, channelIndex) => {
-    const inpaintedCells = inpaintPlane(cells[channelIndex], cellMask);
-    const inpainted = expandCells(inpaintedCells, CELL_SIZE_PX, luma).values;
+    const inpainted = expandCells(blankCells[channelIndex], CELL_SIZE_PX, luma).values;
     return mapPlane(channel, (value, index) => (mask[index] === 1 ? inpainted[index]! : value));
   });
-  return { material, illumination: material === 'paper' ? blankPage : excludeTint(blankPage) };
+  const areaLevels = mapChannels(cells, (channel, channelIndex) =>
+    getPercentile(dividePlanes(channel, blankCells[channelIndex]).values, MIN_AREA_FRACTION),
+  );
+  return {
+    material,
+    illumination: material === 'paper' ? blankPage : excludeTint(blankPage),
+    minAreaReflectance: Math.min(...areaLevels) / 255,
+  };
 }
 
 /** Separates a reduced, cropped photo of a page into its lighting and what is printed on it. */
 export function estimateLighting(page: Rgb<Plane>): Lighting {
   const luma = computeLuma(page);
-  const { material, illumination } = estimateIllumination(page, luma);
-  const whiteLuma = computeLuma(illumination).values;
-  const reflectance = mapPlane(luma, (value, index) => (255 * value) / whiteLuma[index]!);
-  return { material, illumination, reflectance };
+  const estimate = estimateIllumination(page, luma);
+  return { ...estimate, reflectance: dividePlanes(luma, computeLuma(estimate.illumination)) };
+}
+
+/** Returns whether the paper is already white and evenly lit, as in a flatbed scan or a PDF page. */
+export function isEvenlyWhite({ illumination, material }: Lighting): boolean {
+  return (
+    material !== 'darkCard' &&
+    illumination.every(
+      ({ values }) =>
+        getPercentile(values, 0.5) >= MIN_WHITE_PAPER_LEVEL &&
+        getPercentile(values, MIN_SHADOW_FRACTION) >= MAX_SHADOW_LEVEL,
+    )
+  );
 }

@@ -49,6 +49,13 @@ test('does not encode an unchanged source again', () => {
   expect(renderPage(skia, sourceBytes, IDENTITY_EDITS).image.bytes).toBe(sourceBytes);
 });
 
+test('leaves an evenly white page unchanged by Enhanced', () => {
+  const scanBytes = createTestJpeg(skia, { width: 60, height: 80 }, () => [252, 252, 252]);
+  const edits = { ...IDENTITY_EDITS, filter: 'enhanced' } as const;
+
+  expect(renderPage(skia, scanBytes, edits).image.bytes).toBe(scanBytes);
+});
+
 test('renders an image of any proportions with each filter', () => {
   const edges = fc.constantFrom(1, 2, 7, 90);
   const filters = fc.constantFrom(...pageFilterSchema.options);

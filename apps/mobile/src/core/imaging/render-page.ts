@@ -23,7 +23,7 @@ import {
   WHITE,
   type EncodedImage,
 } from './images';
-import { estimateLighting, LIGHTING_LONG_EDGE_PX, type Lighting } from './lighting';
+import { estimateLighting, isEvenlyWhite, LIGHTING_LONG_EDGE_PX, type Lighting } from './lighting';
 import { splitChannels } from './plane';
 import { createPerspectiveShader, createShaderPaint } from './shaders';
 import { CLIP_OPERATION_DIFFERENCE } from './skia-constants';
@@ -42,7 +42,12 @@ export const IDENTITY_EDITS: PageEdits = {
   filter: 'original',
 };
 
-type DrawPage = (filter: PageFilter, rotation: Rotation, maxLongEdgePx: number) => SkImage;
+interface PreparedPage {
+  readonly source: SkImage;
+  /** Returns Original in place of Enhanced if the page has no shadow or color cast to remove. */
+  readonly resolveFilter: (filter: PageFilter) => PageFilter;
+  readonly drawPage: (filter: PageFilter, rotation: Rotation, maxLongEdgePx: number) => SkImage;
+}
 
 /** Whitens the table that shows outside a card's rounded corners. */
 function eraseCardCorners(canvas: SkCanvas, size: Size): void {
@@ -56,7 +61,11 @@ function eraseCardCorners(canvas: SkCanvas, size: Size): void {
 }
 
 /** Decodes the source once, and estimates its lighting at most once, for any number of drawings. */
-function preparePage(scope: SkiaScope, sourceBytes: Uint8Array, corners: Quadrilateral): DrawPage {
+function preparePage(
+  scope: SkiaScope,
+  sourceBytes: Uint8Array,
+  corners: Quadrilateral,
+): PreparedPage {
   const source = decodeImage(scope, sourceBytes);
   const fullSize = getRectifiedSize(corners, getImageSize(source));
   const isCropped = getMaxCornerDistance(corners, FULL_FRAME_CORNERS) > 0;
@@ -69,7 +78,16 @@ function preparePage(scope: SkiaScope, sourceBytes: Uint8Array, corners: Quadril
     return lighting;
   }
 
-  function drawPage(filter: PageFilter, rotation: Rotation, maxLongEdgePx: number): SkImage {
+  function resolveFilter(filter: PageFilter): PageFilter {
+    return filter === 'enhanced' && isEvenlyWhite(getLighting()) ? 'original' : filter;
+  }
+
+  function drawPage(
+    selectedFilter: PageFilter,
+    rotation: Rotation,
+    maxLongEdgePx: number,
+  ): SkImage {
+    const filter = resolveFilter(selectedFilter);
     const size = fitSize(fullSize, maxLongEdgePx);
     const shader = createPerspectiveShader(scope, source, corners, size);
     const paint =
@@ -83,7 +101,7 @@ function preparePage(scope: SkiaScope, sourceBytes: Uint8Array, corners: Quadril
     });
   }
 
-  return drawPage;
+  return { source, resolveFilter, drawPage };
 }
 
 export function renderPageImage(
@@ -93,7 +111,7 @@ export function renderPageImage(
   maxLongEdgePx = MAX_PAGE_LONG_EDGE_PX,
 ): EncodedImage {
   return runWithSkia(skia, (scope) => {
-    const drawPage = preparePage(scope, sourceBytes, corners);
+    const { drawPage } = preparePage(scope, sourceBytes, corners);
     return encodeJpeg(drawPage(filter, rotation, maxLongEdgePx));
   });
 }
@@ -106,7 +124,7 @@ export function renderFilterVariants(
   maxLongEdgePx: number,
 ): (EncodedImage & { filter: PageFilter })[] {
   return runWithSkia(skia, (scope) => {
-    const drawPage = preparePage(scope, sourceBytes, corners);
+    const { drawPage } = preparePage(scope, sourceBytes, corners);
     return pageFilterSchema.options.map((filter) => ({
       filter,
       ...encodeJpeg(drawPage(filter, 0, maxLongEdgePx)),
@@ -121,12 +139,11 @@ export function renderPage(
   edits: PageEdits,
 ): { image: EncodedImage; thumbnail: EncodedImage } {
   const { corners, filter, rotation } = edits;
-  // Encoding an unchanged source again would only lose quality.
-  const isUnchanged = areEditsEqual(edits, IDENTITY_EDITS);
   return runWithSkia(skia, (scope) => {
-    const page = isUnchanged
-      ? decodeImage(scope, sourceBytes)
-      : preparePage(scope, sourceBytes, corners)(filter, rotation, MAX_PAGE_LONG_EDGE_PX);
+    const { source, resolveFilter, drawPage } = preparePage(scope, sourceBytes, corners);
+    // Encoding an unchanged source again would only lose quality.
+    const isUnchanged = areEditsEqual({ ...edits, filter: resolveFilter(filter) }, IDENTITY_EDITS);
+    const page = isUnchanged ? source : drawPage(filter, rotation, MAX_PAGE_LONG_EDGE_PX);
     const size = getImageSize(page);
     const thumbnail = resizeImage(scope, page, fitSize(size, THUMBNAIL_LONG_EDGE_PX));
     return {

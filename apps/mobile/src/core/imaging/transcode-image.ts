@@ -7,6 +7,8 @@ import {
   drawScaledImage,
   encodeJpeg,
   getImageSize,
+  ImageDecodeError,
+  readFirstPixel,
   type EncodedImage,
 } from './images';
 import { runWithSkia } from './skia-scope';
@@ -28,9 +30,13 @@ export function transcodeImage(
   return runWithSkia(skia, (scope) => {
     const image = decodeImage(scope, bytes);
     const size = fitSize(getImageSize(image), maxLongEdgePx);
-    return encodeJpeg(
-      drawRotatedImage(scope, size, rotation, (canvas) => drawScaledImage(canvas, image, size)),
-      quality,
+    const output = drawRotatedImage(scope, size, rotation, (canvas) =>
+      drawScaledImage(canvas, image, size),
     );
+    // Native Skia decodes while it draws, and leaves the surface white if that fails. A read reports the
+    // failure, but can decode the whole image again.
+    const isPossiblyBlank = readFirstPixel(output)?.[0] === 255;
+    if (isPossiblyBlank && readFirstPixel(image) === null) throw new ImageDecodeError(bytes.length);
+    return encodeJpeg(output, quality);
   });
 }

@@ -1,7 +1,7 @@
 import type { PickedFile } from '../ports/file-picker';
 import type { ImportErrorCode } from './import-error';
 
-export interface ImportFailure {
+interface ImportFailure {
   readonly fileName: string;
   readonly code: ImportErrorCode;
 }

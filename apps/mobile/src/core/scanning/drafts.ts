@@ -18,7 +18,7 @@ const draftSchema = z.object({
   title: z.string(),
   createdAt: z.number(),
 });
-export type Draft = z.infer<typeof draftSchema>;
+type Draft = z.infer<typeof draftSchema>;
 
 export interface DraftContent extends Draft {
   readonly pages: readonly DraftPage[];

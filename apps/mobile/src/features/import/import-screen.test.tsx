@@ -5,6 +5,8 @@ import { createTestDevice, renderRoute, type TestDevice } from '../../../test/re
 import { createBlankJpeg } from '../../../test/test-images';
 import type { PickedFile } from '../../core/ports/file-picker';
 
+const PICKER_DURATION_MS = 50;
+
 let device: TestDevice;
 
 beforeEach(async () => {
@@ -15,9 +17,15 @@ function createPhoto(name: string) {
   return createMemoryFile(name, createBlankJpeg(device.platform.skia));
 }
 
-function importFiles(files: PickedFile[]) {
-  device.platform.filePicker.nextFiles.push(...files);
-  return renderRoute(device, 'Import', { source: 'files' });
+async function importFiles(files: PickedFile[]) {
+  let closePicker = () => {};
+  jest.spyOn(device.platform.filePicker, 'pickDocuments').mockReturnValue(
+    new Promise((resolve) => {
+      closePicker = () => resolve(files);
+    }),
+  );
+  await renderRoute(device, 'Import', { source: 'files' });
+  setTimeout(closePicker, PICKER_DURATION_MS);
 }
 
 async function pressButton(name: string | RegExp) {
@@ -56,7 +64,7 @@ test('continues with the picked file after a failed write', async () => {
     .spyOn(device.platform.fileStore, 'writeFile')
     .mockRejectedValueOnce(new Error('No space left'));
   await importFiles([createPhoto('Lease.jpg')]);
-  await pressButton('Try again');
+  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
 
   expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { createImportJob, type ImportJob } from '../../core/import/import-job';
 import type { FilePicker } from '../../core/ports/file-picker';
 import type { ScreenProps } from '../../state/routes/routes';
 
-export type ImportRoute = ScreenProps<'Import'>['route'];
+type ImportRoute = ScreenProps<'Import'>['route'];
 
 // A lock unmounts the screen, possibly while the picker is open, but the route and its key survive.
 let pendingImport: { readonly routeKey: string; readonly job: Promise<ImportJob> } | null = null;

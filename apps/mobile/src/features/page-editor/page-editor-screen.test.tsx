@@ -25,7 +25,9 @@ async function selectFilter(name: string) {
 }
 
 function waitUntilEditorCloses() {
-  return waitFor(() => expect(screen.queryByRole('button', { name: 'Back' })).toBeNull());
+  return waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Back' })).not.toBeOnTheScreen(),
+  );
 }
 
 describe('a new scan', () => {
