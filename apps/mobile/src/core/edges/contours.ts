@@ -33,12 +33,14 @@ export interface Contour {
   readonly foldPositions: number[];
 }
 
-/** Returns the prefix sums of a contour that is nowhere visible. They reach beyond every corner of the search. */
-function createHiddenSupport({ width, height }: Size): Float32Array {
+/** Returns the prefix sums of a contour that is hidden up to `endPosition`. The array reaches beyond every corner of the search. */
+function createHiddenSupport({ width, height }: Size, endPosition: number): Float32Array {
   'worklet';
-  const cumulativeSupport = new Float32Array(2 * Math.ceil(Math.hypot(width, height) * 0.75) + 1);
-  for (let index = 0; index < cumulativeSupport.length; index++)
+  const middle = Math.ceil(Math.hypot(width, height) * 0.75);
+  const cumulativeSupport = new Float32Array(2 * middle + 1);
+  for (let index = 0, end = middle + Math.min(middle, endPosition); index <= end; index++) {
     cumulativeSupport[index] = index * HIDDEN_SUPPORT;
+  }
   return cumulativeSupport;
 }
 
@@ -85,7 +87,7 @@ export function traceContour(edgeMap: EdgeMap, line: Line): Contour {
     return support;
   }
 
-  const cumulativeSupport = createHiddenSupport(edgeMap);
+  const cumulativeSupport = createHiddenSupport(edgeMap, visibleStart);
   const middle = cumulativeSupport.length >> 1;
   let total = cumulativeSupport[middle + visibleStart]!;
   let previousSupport = 0;
@@ -109,7 +111,7 @@ export function traceContour(edgeMap: EdgeMap, line: Line): Contour {
 /** Returns the frame's four borders, which replace the sides of a page that the frame cuts off. */
 export function createBorderContours(size: Size): Contour[] {
   'worklet';
-  const cumulativeSupport = createHiddenSupport(size);
+  const cumulativeSupport = createHiddenSupport(size, Infinity);
   return [
     { normalX: 1, normalY: 0, offset: -size.width / 2 },
     { normalX: -1, normalY: 0, offset: -size.width / 2 },

@@ -65,8 +65,10 @@ export function sampleLuma(
   y: number,
 ): number {
   'worklet';
-  const column = Math.min(width - 1, Math.max(0, x - 0.5));
-  const row = Math.min(height - 1, Math.max(0, y - 0.5));
+  let column = x > 0.5 ? x - 0.5 : 0;
+  let row = y > 0.5 ? y - 0.5 : 0;
+  if (column > width - 1) column = width - 1;
+  if (row > height - 1) row = height - 1;
   const columnFraction = column - (column | 0);
   const rowFraction = row - (row | 0);
   const topIndex = (row | 0) * bytesPerRow + (column | 0);

@@ -78,7 +78,7 @@ export function isConvex(corners: Quadrilateral): boolean {
 }
 
 /** Returns the same outline starting from corner `startIndex`. */
-export function shiftCorners(corners: Quadrilateral, startIndex: number): Quadrilateral {
+function shiftCorners(corners: Quadrilateral, startIndex: number): Quadrilateral {
   'worklet';
   return mapCorners(corners, (_corner, index) => getCorner(corners, startIndex + index));
 }

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { loadNodeSkia } from '../../../test/node/node-skia';
 import { createTestDevice, renderRoute } from '../../../test/render-route';
+import { pressControl } from '../../../test/screen-actions';
 import { ANGLED_PAGE_CORNERS, renderFrame } from '../../../test/synthetic-frames';
 import { encodeFrameAsPhoto } from '../../../test/synthetic-photos';
 import { insertPage } from '../../core/documents/page-repository';
@@ -38,10 +39,6 @@ async function renderReadyCapture(params) {
   await screen.findByRole('button', { name: 'Auto capture on' });
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
 async function createDraftWithPages(pageCount) {
   const draftId = await createDraft(vault);
   await addPhotoPage(vault, { draftId, imageBytes: jpegBytes, origin: 'camera' });
@@ -66,8 +63,8 @@ describe('shutter', () => {
   test('adds a page for each photo', async () => {
     await renderCapture();
 
-    await pressButton('Take photo');
-    await pressButton('Take photo');
+    await pressControl('Take photo');
+    await pressControl('Take photo');
 
     await screen.findByRole('button', { name: 'Done', disabled: false });
     expect(await screen.findByText('2 of 50 pages')).toBeOnTheScreen();
@@ -86,7 +83,7 @@ describe('shutter', () => {
     platform.camera.photo = null;
     await renderCapture();
 
-    await pressButton('Take photo');
+    await pressControl('Take photo');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/That page wasn’t saved/);
   });
@@ -96,7 +93,7 @@ describe('shutter', () => {
     await renderCapture({ draftId, replacedPageId: 'copy-1' });
     await screen.findByText('Retaking page 2');
 
-    await pressButton('Take photo');
+    await pressControl('Take photo');
     await screen.findByRole('button', { name: 'Save' });
 
     const pages = await listDraftPages(vault.database, draftId);
@@ -108,9 +105,9 @@ describe('shutter', () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'ID card' }));
 
     await screen.findByText('Front of the card');
-    await pressButton('Take photo');
+    await pressControl('Take photo');
     await screen.findByText('Now the back of the card');
-    await pressButton('Take photo');
+    await pressControl('Take photo');
 
     expect(await screen.findByRole('heading', { name: /Page \d of 2/ })).toBeOnTheScreen();
   });
@@ -139,7 +136,7 @@ describe('auto capture', () => {
 
   test('takes nothing when it is turned off', async () => {
     await renderReadyCapture();
-    await pressButton('Auto capture on');
+    await pressControl('Auto capture on');
     await screen.findByRole('button', { name: 'Auto capture off' });
 
     await holdPageStill(5000);
@@ -152,7 +149,7 @@ describe('camera', () => {
   test('turns the torch on', async () => {
     await renderCapture();
 
-    await pressButton('Turn torch on');
+    await pressControl('Turn torch on');
 
     expect(platform.camera.isTorchOn).toBe(true);
   });
@@ -185,7 +182,7 @@ describe('camera', () => {
     const openSystemSettings = jest.spyOn(platform.appLifecycle, 'openSystemSettings');
     await renderCapture();
 
-    await pressButton('Open Settings');
+    await pressControl('Open Settings');
 
     await waitFor(() => expect(openSystemSettings).toHaveBeenCalled());
   });
@@ -219,7 +216,7 @@ describe('camera', () => {
     await screen.findByText('The camera stopped');
 
     platform.camera.failure = null;
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(
       await screen.findByRole('button', { name: 'Take photo', disabled: false }),
@@ -240,7 +237,7 @@ describe('closing', () => {
     const draftId = await createDraftWithPages(2);
     await renderCapture({ draftId });
 
-    await pressButton('Close');
+    await pressControl('Close');
 
     await screen.findByText('The 2 pages you scanned will be deleted.');
     expect(await findDraft(vault.database, draftId)).not.toBeNull();
@@ -250,8 +247,8 @@ describe('closing', () => {
     const draftId = await createDraftWithPages(1);
     await renderCapture({ draftId });
 
-    await pressButton('Close');
-    await pressButton('Discard scan');
+    await pressControl('Close');
+    await pressControl('Discard scan');
 
     await screen.findByRole('heading', { name: 'Home' });
     expect(await findDraft(vault.database, draftId)).toBeNull();

@@ -31,7 +31,6 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
   const { t } = useTranslation('capture');
   const { draftId, replacedPageId } = route.params;
   const isFocused = useIsFocused();
-
   const cameraRef = useRef<CameraHandle>(null);
   const session = useCameraSession();
   const { cardSide, setCardMode, capturePage } = useCaptureFlow({ navigation, route });
