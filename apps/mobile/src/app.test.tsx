@@ -1,6 +1,7 @@
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
-import { enterPin, findHeading, pressControl } from '../test/screen-actions';
+import { enterPin } from '../test/enter-pin';
+import { pressButton } from '../test/screen-queries';
 import { activateTestVault, createFastKdfCrypto, TEST_PIN, WRONG_PIN } from '../test/test-access';
 import { createTestPlatform, type TestPlatform } from '../test/test-platform';
 import { App } from './app';
@@ -25,6 +26,10 @@ async function createLockedVault({ pin = TEST_PIN, hasBiometrics = false } = {})
   const vault = await activateTestVault(platform, pin);
   if (hasBiometrics) await enableBiometricUnlock(vault, 'Enable');
   await vault.close();
+}
+
+function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
 }
 
 function setAppState(state: AppLifecycleState) {
@@ -64,7 +69,7 @@ describe('launch', () => {
     jest.spyOn(platform.secureStore, 'getItem').mockRejectedValueOnce(new Error('Unavailable'));
     await renderApp();
 
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(await findHeading('Enter your PIN')).toBeOnTheScreen();
   });
@@ -88,15 +93,15 @@ describe('launch', () => {
 describe('setup', () => {
   async function enterPinTwice(repeatedPin: string) {
     await renderApp();
-    await pressControl('Get started');
+    await pressButton('Get started');
     await enterPin();
-    await pressControl('Continue');
+    await pressButton('Continue');
     await enterPin(repeatedPin);
   }
 
   test('needs at least four digits', async () => {
     await renderApp();
-    await pressControl('Get started');
+    await pressButton('Get started');
 
     await enterPin('123');
 
@@ -105,7 +110,7 @@ describe('setup', () => {
 
   test('ignores a ninth digit', async () => {
     await renderApp();
-    await pressControl('Get started');
+    await pressButton('Get started');
 
     await enterPin('123456789');
 
@@ -131,7 +136,7 @@ describe('setup', () => {
     await enterPinTwice(TEST_PIN);
     expect(screen.queryByRole('switch')).toBeNull();
 
-    await pressControl('Create my vault');
+    await pressButton('Create my vault');
     await findHeading('Home');
 
     expect(platform.secureStore.authenticatedItems.size).toBe(0);
@@ -170,7 +175,7 @@ describe('lock screen', () => {
     const showPrompt = jest.spyOn(platform.secureStore, 'getAuthenticatedItem');
     await renderApp();
 
-    await pressControl('Lock');
+    await pressButton('Lock');
     await screen.findByLabelText('Unlock with Face ID');
     expect(showPrompt).toHaveBeenCalledTimes(1);
 
@@ -202,7 +207,7 @@ describe('forgotten PIN', () => {
   beforeEach(async () => {
     await createLockedVault();
     await renderApp();
-    await pressControl('Forgot your PIN?');
+    await pressButton('Forgot your PIN?');
   });
 
   test.each([/^Restore a backup/, /^Erase and start again/])(
@@ -210,7 +215,7 @@ describe('forgotten PIN', () => {
     async (name) => {
       platform.biometrics.deviceOwnerResult = 'rejected';
 
-      await pressControl(name);
+      await pressButton(name);
 
       expect(await screen.findByText(/couldn’t confirm it’s you/)).toBeOnTheScreen();
       expect(screen.queryByLabelText(/to confirm/)).toBeNull();
@@ -220,16 +225,16 @@ describe('forgotten PIN', () => {
   test('needs the typed word on a phone without a passcode', async () => {
     platform.biometrics.deviceOwnerResult = 'unavailable';
 
-    await pressControl(/^Restore a backup/);
+    await pressButton(/^Restore a backup/);
 
     expect(await screen.findByLabelText('Choose a backup')).toBeDisabled();
   });
 
   test('erases after the word is typed as a keyboard completes it', async () => {
-    await pressControl(/^Erase and start again/);
+    await pressButton(/^Erase and start again/);
 
     await fireEventAsync.changeText(await screen.findByLabelText(/to confirm/), 'Erase ');
-    await pressControl('Erase vault');
+    await pressButton('Erase vault');
 
     expect(await screen.findByText('Get started')).toBeOnTheScreen();
   });

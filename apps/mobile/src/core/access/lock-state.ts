@@ -2,7 +2,7 @@ import type { Vault } from '../vault/vault';
 
 export type RecoveryReason = 'missingKey' | 'corruptDatabase' | 'newerVersion' | 'storageError';
 
-export type LockTrigger = 'launch' | 'timeout' | 'user';
+type LockTrigger = 'launch' | 'timeout' | 'user';
 
 export type LaunchState =
   | { readonly status: 'setup' }

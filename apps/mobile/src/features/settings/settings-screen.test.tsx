@@ -1,12 +1,18 @@
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 
+import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
+
+import { enterPin } from '../../../test/enter-pin';
 import { completeSetup } from '../../../test/lock-store-driver';
-import { enterPin, findHeading, pressControl } from '../../../test/screen-actions';
+import { pressButton } from '../../../test/screen-queries';
 import { activateTestVault, createFastKdfCrypto, WRONG_PIN } from '../../../test/test-access';
 import { createTestPlatform, type TestPlatform } from '../../../test/test-platform';
 import { App } from '../../app';
 import type { AppLifecycleState } from '../../core/ports/app-lifecycle';
 import { eraseVault } from '../../state/lock-store';
+
+/** The tab navigator updates its state from a timer after a switch. */
+const TAB_TRANSITION_MS = 100;
 
 let platform: TestPlatform;
 
@@ -18,7 +24,16 @@ beforeEach(async () => {
   await renderAsync(<App platform={platform} />);
   await enterPin();
   await pressControl('Settings', 'tab');
+  await act(() => setTimeout(TAB_TRANSITION_MS));
 });
+
+function findHeading(name: string) {
+  return screen.findByRole('heading', { name });
+}
+
+async function pressControl(name: string, role: string) {
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
+}
 
 function setAppState(state: AppLifecycleState) {
   return act(async () => platform.appLifecycle.setState(state));
@@ -34,7 +49,7 @@ test('turns biometrics on only after the PIN', async () => {
 });
 
 test('does not offer to erase after a wrong PIN', async () => {
-  await pressControl('Erase vault');
+  await pressButton('Erase vault');
 
   await enterPin(WRONG_PIN);
   await screen.findByText('Wrong PIN. Try again.');
@@ -43,11 +58,11 @@ test('does not offer to erase after a wrong PIN', async () => {
 });
 
 test('erases after the PIN and a confirmation', async () => {
-  await pressControl('Erase vault');
+  await pressButton('Erase vault');
   await enterPin();
   await findHeading('Erase this vault?');
 
-  await pressControl('Erase vault');
+  await pressButton('Erase vault');
 
   expect(await screen.findByText('Get started')).toBeOnTheScreen();
 });
@@ -61,7 +76,7 @@ test('starts the next vault on Home, not on the erased vault’s screen', async 
 });
 
 test('"Immediately" locks on leaving, and unlocking returns to the same tab', async () => {
-  await pressControl(/^Auto-lock/);
+  await pressButton(/^Auto-lock/);
   await pressControl('Immediately', 'radio');
 
   await setAppState('background');

@@ -2,15 +2,6 @@ import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { TEST_PIN } from './test-access';
 
-export function findHeading(name: string): ReturnType<typeof screen.findByRole> {
-  return screen.findByRole('heading', { name });
-}
-
-/** Waits for an enabled control, and presses it. */
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
-}
-
 /** Waits for an empty, enabled PIN pad, and presses the digits of `pin`. */
 export async function enterPin(pin = TEST_PIN): Promise<void> {
   await screen.findByLabelText('No digits entered');
