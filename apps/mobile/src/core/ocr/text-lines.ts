@@ -6,7 +6,7 @@ const MIN_LINE_OVERLAP_RATIO = 0.5;
 const MIN_ROTATION_DETERMINANT = 0.3;
 
 /** A word in pixels, in the coordinate system in which the page's text is horizontal. */
-export interface AlignedWord {
+interface AlignedWord {
   readonly word: OcrWord;
   readonly left: number;
   readonly right: number;

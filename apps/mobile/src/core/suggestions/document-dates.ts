@@ -13,7 +13,7 @@ export interface DateContext {
 }
 
 /** A printed date after its label and its field order have been resolved. */
-export interface DocumentDate {
+interface DocumentDate {
   readonly date: CalendarDate;
   /** The reading in the next most likely field order, if the text does not decide between them. */
   readonly alternativeDate: CalendarDate | null;
