@@ -3,7 +3,7 @@ import { finalizeCorners, findPageOutline } from './find-page-outline';
 import { resizeLuma, resizeLumaFinely, type LumaImage } from './luma-image';
 import { computePageSignature, type PageSignature } from './page-signature';
 
-const SEARCH_LONG_SIDE_PX = 144;
+const SEARCH_LONG_SIDE_PX = 136;
 const MAX_LINE_COUNT = 32;
 /** iOS can deliver frames far above the requested VGA size. Their sharp print needs more samples. */
 const MAX_SMALL_FRAME_PX = 800;
