@@ -24,6 +24,7 @@ import {
 import {
   createFakeHaptics,
   createFakeScreenPrivacy,
+  createFakeWakeLock,
 } from '@paperlatch/mobile/test/fakes/recording-fakes';
 import { uint8ArrayToBase64 } from 'uint8array-extras';
 
@@ -41,6 +42,7 @@ import { createBrowserNetwork } from './stand-ins/browser-network';
 import { browserRegion } from './stand-ins/browser-region';
 import { BrowserSafeAreaProvider } from './stand-ins/browser-safe-area-provider';
 import { createBrowserShareSheet } from './stand-ins/browser-share-sheet';
+import { browserZlib } from './stand-ins/browser-zlib';
 import { createPersistentPermission, PersistentMap } from './stand-ins/persistent-state';
 import { loadWasmPorts } from './stand-ins/wasm-ports';
 
@@ -97,5 +99,7 @@ export async function createPreviewPlatform(): Promise<PreviewPlatform> {
     ),
     shareSheet: createBrowserShareSheet(temporaryFileStore),
     temporaryFileStore,
+    wakeLock: createFakeWakeLock(),
+    zlib: browserZlib,
   };
 }

@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import type { Page } from '@playwright/test';
 
-import { readPdfPages } from '../../apps/mobile/test/wasm/read-pdf-pages';
+import { readPdfPages, readPdfTexts } from '../../apps/mobile/test/wasm/read-pdf-pages';
 import { enterPin } from '../support/access';
 import { addSampleDocuments, advanceTime } from '../support/controls';
 import {
@@ -39,7 +39,7 @@ test('acceptance 10: pages 2 and 4 are shared as a 2-page PDF, and the temporary
   const { name, bytes } = await shareFile(page, 'Share 2 pages');
 
   expect(name).toBe('Tenancy agreement.pdf');
-  expect((await readPdfPages(bytes)).map(({ text }) => text)).toEqual([
+  expect(await readPdfTexts(bytes)).toEqual([
     await readSampleText('tenancy-agreement-2'),
     await readSampleText('tenancy-agreement-4'),
   ]);
@@ -65,10 +65,10 @@ test('a tapped word and a dragged box are still hidden after a lock', async ({ p
   await page.evaluate(() => window.preview.platform.appLifecycle.setState('active'));
   await enterPin(page);
   await page.getByRole('button', { name: 'Done' }).click();
-  const [pdfPage] = await readPdfPages((await shareFile(page, 'Share 1 page')).bytes);
+  const [text] = await readPdfTexts((await shareFile(page, 'Share 1 page')).bytes);
 
-  expect(pdfPage?.text).toContain('Rent is paid monthly');
-  expect(pdfPage?.text).not.toMatch(/HL-5520|Harbour/);
+  expect(text).toContain('Rent is paid monthly');
+  expect(text).not.toMatch(/HL-5520|Harbour/);
 });
 
 test('documents selected in Library are shared as one PDF, with the ID card on one sheet', async ({

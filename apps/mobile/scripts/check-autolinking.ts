@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { dependencies } from '../package.json';
 import { getLinkedPackages, queryAutolinking } from './linked-packages';
 
-const LOCAL_MODULES = ['paperlatch-ocr', 'paperlatch-pdf', 'paperlatch-system'];
+const LOCAL_MODULES = ['paperlatch-ocr', 'paperlatch-pdf', 'paperlatch-system', 'paperlatch-zlib'];
 
 /** Native peers that other libraries load at run time. */
 const REQUIRED_PEERS = [

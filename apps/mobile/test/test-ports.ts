@@ -19,10 +19,12 @@ import {
   createFakeClipboard,
   createFakeHaptics,
   createFakeScreenPrivacy,
+  createFakeWakeLock,
 } from './fakes/recording-fakes';
 import { createNodeDatabase } from './node/node-database';
 import { createNodeFileStore } from './node/node-file-store';
 import { loadNodeSkia } from './node/node-skia';
+import { nodeZlib } from './node/node-zlib';
 import { createTemporaryDirectory } from './node/temporary-directory';
 import { createLibheifHeicConverter } from './wasm/libheif-heic-converter';
 import { createPdfiumPdfRenderer } from './wasm/pdfium-pdf-renderer';
@@ -44,6 +46,7 @@ export interface TestPorts extends Ports {
   readonly shareSheet: ReturnType<typeof createFakeShareSheet>;
   readonly temporaryFileStore: ReturnType<typeof createFakeTemporaryFileStore>;
   readonly textRecognizer: ReturnType<typeof createFakeTextRecognizer>;
+  readonly wakeLock: ReturnType<typeof createFakeWakeLock>;
 }
 
 /** Creates one simulated device: real crypto, SQLite files and Skia, and a fake for each OS service. */
@@ -81,5 +84,7 @@ export function assembleTestPorts(rootDirectory: string, skia: Ports['skia']): T
     skia,
     temporaryFileStore,
     textRecognizer: createFakeTextRecognizer(),
+    wakeLock: createFakeWakeLock(),
+    zlib: nodeZlib,
   };
 }

@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { notificationAsync } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState, Platform } from 'react-native';
@@ -14,9 +15,14 @@ import { createNativeHaptics } from './native-haptics';
 import { createNativeNetwork } from './native-network';
 import { createNativeRegion } from './native-region';
 import { createNativeTextRecognizer } from './native-text-recognizer';
+import { createNativeWakeLock } from './native-wake-lock';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 jest.mock('expo-haptics');
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => undefined),
+  deactivateKeepAwake: jest.fn(async () => undefined),
+}));
 jest.mock('expo-localization');
 jest.mock('expo-network');
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -181,5 +187,18 @@ describe('Clipboard adapter', () => {
   test('copies the text unchanged', async () => {
     await createNativeClipboard().copyText('<b>AB 123</b>');
     expect(setStringAsync).toHaveBeenCalledWith('<b>AB 123</b>');
+  });
+});
+
+describe('WakeLock adapter', () => {
+  test('releases the lock if the operation fails', async () => {
+    const result = createNativeWakeLock().runWithLock(() => Promise.reject(new Error('Failed')));
+    await expect(result).rejects.toThrow('Failed');
+    expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.calls[0][0]);
+  });
+
+  test('runs the operation if the OS refuses the lock', async () => {
+    activateKeepAwakeAsync.mockRejectedValueOnce(new Error('No activity'));
+    expect(await createNativeWakeLock().runWithLock(async () => 'result')).toBe('result');
   });
 });

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { loadOcrModule } from '../../modules/paperlatch-ocr';
 import { loadPdfModule } from '../../modules/paperlatch-pdf';
 import { loadSystemModule } from '../../modules/paperlatch-system';
+import { loadZlibModule } from '../../modules/paperlatch-zlib';
 import type { Base64Encoder } from '../core/ports/base64-encoder';
 import type { Platform } from '../core/ports/platform';
 import { i18n } from '../locales/i18n';
@@ -30,6 +31,7 @@ import { createNativeSecureStore } from './native-secure-store';
 import { createNativeShareSheet } from './native-share-sheet';
 import { createNativeTemporaryFileStore } from './native-temporary-file-store';
 import { createNativeTextRecognizer } from './native-text-recognizer';
+import { createNativeWakeLock } from './native-wake-lock';
 
 /** Loads pdf-lib on first use, so that it does not delay start-up. */
 async function flattenAnnotationsLazily(pdfBytes: Uint8Array): Promise<Uint8Array> {
@@ -68,6 +70,8 @@ export function createNativePlatform(): Platform {
     skia: Skia,
     temporaryFileStore: createNativeTemporaryFileStore(),
     textRecognizer: createNativeTextRecognizer(loadOcrModule()),
+    wakeLock: createNativeWakeLock(),
+    zlib: loadZlibModule(),
     DatePicker: NativeDatePicker,
     SafeAreaProvider,
   };

@@ -31,6 +31,8 @@ interface SheetProps {
   readonly variant?: 'form' | 'prompt';
   /** A button at the end of a `form` sheet's bar. */
   readonly action?: ReactNode;
+  /** Stays visible below `children` while they scroll. */
+  readonly footer?: ReactNode;
   /** Must be `false` whenever `onClose` may leave the sheet open. */
   readonly isSwipeEnabled?: boolean;
   /** Mounted only while the sheet is visible. Only contexts above the `SheetHost` reach them. */
@@ -43,12 +45,17 @@ function SheetSurface({
   title,
   variant = 'form',
   action,
+  footer,
   isSwipeEnabled = true,
   children,
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const bottomPadding = useBottomInset() + spacing.sm;
+  const [footerHeight, setFooterHeight] = useState(0);
+  // Above the keyboard, a pinned footer could cover the focused field.
+  const isFooterPinned = footer !== undefined && keyboardHeight === 0;
   const animatedIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
@@ -108,15 +115,34 @@ function SheetSurface({
                 <View style={styles.handle} />
               )}
             </View>
-            <View style={[styles.content, { paddingBottom: useBottomInset() + spacing.sm }]}>
+            <View
+              style={[
+                styles.content,
+                { paddingBottom: isFooterPinned ? footerHeight : bottomPadding },
+              ]}
+            >
               {variant === 'prompt' && (
                 <Text role="heading" variant="section" style={styles.promptTitle}>
                   {title}
                 </Text>
               )}
               {children}
+              {!isFooterPinned && footer}
             </View>
           </BottomSheetScrollView>
+          {isFooterPinned && (
+            // The sheet takes its height from the scrolled content, so the footer overlaps its padding.
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
+              style={[
+                styles.content,
+                styles.footer,
+                { marginTop: -footerHeight, paddingBottom: bottomPadding },
+              ]}
+            >
+              {footer}
+            </View>
+          )}
         </BottomSheet>
       </View>
     </View>
@@ -183,5 +209,6 @@ const useStyles = createStylesHook((colors) => ({
     opacity: 0.5,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.md, backgroundColor: colors.sheet },
   promptTitle: { paddingHorizontal: spacing.xs },
 }));

@@ -47,6 +47,9 @@ export function createDefaultOptions(
   };
 }
 
-export function getRedactedRegions(options: ExportOptions, page: ExportPage): readonly Rectangle[] {
+export function getRedactedRegions(
+  options: Pick<ExportOptions, 'redactionsByImageHash'>,
+  page: ExportPage,
+): readonly Rectangle[] {
   return options.redactionsByImageHash[page.imageHash] ?? [];
 }

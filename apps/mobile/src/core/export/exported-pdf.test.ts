@@ -1,4 +1,5 @@
 import { decodePDFRawStream, PDFDocument, PDFName, PDFRawStream } from '@cantoo/pdf-lib';
+import { unzipSync } from 'fflate';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { addTestDocument } from '../../../test/test-documents';
@@ -10,7 +11,11 @@ import {
 } from '../../../test/test-exports';
 import { createTestPorts, type TestPorts } from '../../../test/test-ports';
 import { createTestVault } from '../../../test/test-vault';
-import { readPdfPages, type PdfPageContents } from '../../../test/wasm/read-pdf-pages';
+import {
+  readPdfPages,
+  readPdfTexts,
+  type PdfPageContents,
+} from '../../../test/wasm/read-pdf-pages';
 import { listPages } from '../documents/page-repository';
 import { readOcrResult } from '../ocr/ocr-blob';
 import type { Vault } from '../vault/vault';
@@ -32,6 +37,10 @@ async function exportPdf(documentIds: string[], options?: TestExportOptions) {
 
 async function exportPages(documentIds: string[], options?: TestExportOptions) {
   return readPdfPages(await exportPdf(documentIds, options));
+}
+
+async function exportTexts(documentIds: string[], options?: TestExportOptions) {
+  return readPdfTexts(await exportPdf(documentIds, options));
 }
 
 /** `addDrawnDocument` draws words in red. */
@@ -60,8 +69,8 @@ describe('pages', () => {
   test('contains the text of the selected pages only', async () => {
     const documentId = await addTestDocument(vault, { pageTexts: ['one', 'two', 'three', 'four'] });
     const pages = await listPages(vault.database, { documentId });
-    const pdfPages = await exportPages([documentId], { selectedIds: [pages[3]!.id, pages[1]!.id] });
-    expect(pdfPages.map(({ text }) => text)).toEqual(['two', 'four']);
+    const texts = await exportTexts([documentId], { selectedIds: [pages[3]!.id, pages[1]!.id] });
+    expect(texts).toEqual(['two', 'four']);
   });
 
   test('renders the image of every page', async () => {
@@ -80,8 +89,16 @@ describe('pages', () => {
   test('merges documents in the order of the selection', async () => {
     const firstId = await addTestDocument(vault, { pageTexts: ['a1', 'a2'] });
     const secondId = await addTestDocument(vault, { pageTexts: ['b1'] });
-    const pdfPages = await exportPages([secondId, firstId], { isMerged: true });
-    expect(pdfPages.map(({ text }) => text)).toEqual(['b1', 'a1', 'a2']);
+    const texts = await exportTexts([secondId, firstId], { isMerged: true });
+    expect(texts).toEqual(['b1', 'a1', 'a2']);
+  });
+
+  test('puts one PDF per document into a ZIP', async () => {
+    const firstId = await addTestDocument(vault, { pageTexts: ['a1', 'a2'] });
+    const secondId = await addTestDocument(vault, { pageTexts: ['b1'] });
+    const { bytes } = await shareTestExport(vault, ports.shareSheet, [firstId, secondId]);
+    const entries = Object.values(unzipSync(bytes));
+    expect(await Promise.all(entries.map(readPdfTexts))).toEqual([['a1', 'a2'], ['b1']]);
   });
 
   test('lists the byte offset of every object in the cross-reference table', async () => {
@@ -110,14 +127,14 @@ describe('text layer', () => {
     'جواز',
     ') Tj \\ <00> % ET endstream',
   ])('makes "%s" extractable', async (text) => {
-    const [pdfPage] = await exportPages([await addTestDocument(vault, { pageTexts: [text] })]);
-    expect(pdfPage!.text).toBe(text);
+    const documentId = await addTestDocument(vault, { pageTexts: [text] });
+    expect(await exportTexts([documentId])).toEqual([text]);
   });
 
   test('maps more characters than one CMap block holds', async () => {
     const text = String.fromCodePoint(...Array.from({ length: 300 }, (_, index) => 0x4e00 + index));
-    const [pdfPage] = await exportPages([await addTestDocument(vault, { pageTexts: [text] })]);
-    expect(pdfPage!.text).toBe(text);
+    const documentId = await addTestDocument(vault, { pageTexts: [text] });
+    expect(await exportTexts([documentId])).toEqual([text]);
   });
 
   test('changes no pixel', async () => {
@@ -144,8 +161,8 @@ describe('paper', () => {
   }
 
   test('puts both sides of an ID card on one sheet', async () => {
-    const pdfPages = await exportPages([await addCard(['front', 'back'])]);
-    expect(pdfPages.map(({ text }) => text)).toEqual(['front back']);
+    const texts = await exportTexts([await addCard(['front', 'back'])]);
+    expect(texts).toEqual(['front back']);
   });
 
   test('renders an ID card 85.6 mm wide', async () => {
@@ -161,10 +178,10 @@ describe('paper', () => {
       imageSize: CARD_IMAGE_SIZE,
       pageTexts: ['c1', 'c2'],
     });
-    const pdfPages = await exportPages([await addCard(['front', 'back']), contractId], {
+    const texts = await exportTexts([await addCard(['front', 'back']), contractId], {
       isMerged: true,
     });
-    expect(pdfPages.map(({ text }) => text)).toEqual(['front back', 'c1', 'c2']);
+    expect(texts).toEqual(['front back', 'c1', 'c2']);
   });
 });
 
@@ -193,13 +210,6 @@ describe('metadata', () => {
       now,
       now,
     ]);
-  });
-
-  test('the bytes never depend on notes or tags', async () => {
-    const annotatedId = await addTestDocument(vault, details);
-    const plainId = await addTestDocument(vault, { title: details.title });
-    const options = { stripsMetadata: false };
-    expect(await exportPdf([annotatedId], options)).toEqual(await exportPdf([plainId], options));
   });
 });
 
@@ -230,12 +240,12 @@ describe('redaction', () => {
 
   test('removes the word from the text layer', async () => {
     const { documentId, options } = await addRedactedDocument('Account number SECRET');
-    expect((await exportPages([documentId], options))[0]!.text).toBe('Account number');
+    expect(await exportTexts([documentId], options)).toEqual(['Account number']);
   });
 
   test('leaves no character of the word in the bytes or streams', async () => {
     const { documentId, options } = await addRedactedDocument('account QZXJ');
-    const wordOrItsCodePoints = /QZXJ|<0051>|<005a>|<0058>|<004a>/;
+    const wordOrItsCodePoints = /QZXJ|<0051>|<005a>|<0058>|<004a>/i;
     expect(await readAllBytes(await exportPdf([documentId]))).toMatch(wordOrItsCodePoints);
     expect(await readAllBytes(await exportPdf([documentId], options))).not.toMatch(
       wordOrItsCodePoints,

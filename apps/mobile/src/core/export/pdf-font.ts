@@ -1,7 +1,11 @@
+import {
+  PDFString,
+  toHexStringOfMinLength,
+  utf16Encode,
+  type PDFContext,
+  type PDFRef,
+} from '@cantoo/pdf-lib';
 import { base64ToUint8Array, hexToUint8Array } from 'uint8array-extras';
-
-import type { PdfObjectWriter } from './pdf-object-writer';
-import { formatReference, formatUint16Hex, formatUtf16Hex } from './pdf-syntax';
 
 /**
  * A TrueType font with 1000 units per em and one glyph besides .notdef: a line from (0, 0) to
@@ -20,19 +24,24 @@ const GLYPH_INDEX = 1;
 export const GLYPH_WIDTH = 0.5;
 const MAX_CMAP_BLOCK_LENGTH = 100;
 
-/** A font that maps every character of every script to the same invisible glyph. */
+/** Maps every character to one invisible glyph. pdf-lib's fonts need a font file for each script. */
 export interface InvisibleFont {
-  readonly objectNumber: number;
+  readonly reference: PDFRef;
   /** Returns the hexadecimal code of one Unicode code point, assigning it on first use. */
   readonly encodeCharacter: (character: string) => string;
   /** Call it once, after the last `encodeCharacter`. */
-  readonly writeObjects: () => Promise<void>;
+  readonly registerObjects: () => void;
+}
+
+function formatUint16Hex(value: number): string {
+  return toHexStringOfMinLength(value, 4);
 }
 
 function createToUnicodeMap(codeByCharacter: ReadonlyMap<string, string>): string {
-  const mappings = [...codeByCharacter].map(
-    ([character, code]) => `<${code}> <${formatUtf16Hex(character)}>`,
-  );
+  const mappings = [...codeByCharacter].map(([character, code]) => {
+    const codeUnits = Array.from(utf16Encode(character, false), formatUint16Hex);
+    return `<${code}> <${codeUnits.join('')}>`;
+  });
   const blockLines: string[] = [];
   for (let index = 0; index < mappings.length; index += MAX_CMAP_BLOCK_LENGTH) {
     const block = mappings.slice(index, index + MAX_CMAP_BLOCK_LENGTH);
@@ -48,45 +57,63 @@ function createToUnicodeMap(codeByCharacter: ReadonlyMap<string, string>): strin
   ].join('\n');
 }
 
-async function writeCidFont(objects: PdfObjectWriter, codeCount: number): Promise<number> {
+function registerCidFont(context: PDFContext, codeCount: number): PDFRef {
   const programBytes = base64ToUint8Array(FONT_PROGRAM_BASE64);
-  const program = await objects.writeStream(`/Length1 ${programBytes.length}`, programBytes);
-  const glyphMap = await objects.writeStream(
-    '',
-    hexToUint8Array(formatUint16Hex(GLYPH_INDEX).repeat(codeCount)),
-  );
-  const descriptor = await objects.writeDictionary(
-    '/Type /FontDescriptor /FontName /Invisible /Flags 5 /FontBBox [0 0 500 1000] /ItalicAngle 0 ' +
-      `/Ascent 1000 /Descent -1 /CapHeight 1000 /StemV 80 /FontFile2 ${formatReference(program)}`,
-  );
-  return objects.writeDictionary(
-    '/Type /Font /Subtype /CIDFontType2 /BaseFont /Invisible /DW 500 ' +
-      '/CIDSystemInfo << /Registry (Adobe) /Ordering (Identity) /Supplement 0 >> ' +
-      `/FontDescriptor ${formatReference(descriptor)} /CIDToGIDMap ${formatReference(glyphMap)}`,
+  const glyphMapBytes = hexToUint8Array(formatUint16Hex(GLYPH_INDEX).repeat(codeCount));
+  const descriptor = context.obj({
+    Type: 'FontDescriptor',
+    FontName: 'Invisible',
+    Flags: 5,
+    FontBBox: [0, 0, 500, 1000],
+    ItalicAngle: 0,
+    Ascent: 1000,
+    Descent: -1,
+    CapHeight: 1000,
+    StemV: 80,
+    FontFile2: context.register(context.stream(programBytes, { Length1: programBytes.length })),
+  });
+  return context.register(
+    context.obj({
+      Type: 'Font',
+      Subtype: 'CIDFontType2',
+      BaseFont: 'Invisible',
+      DW: 500,
+      CIDSystemInfo: {
+        Registry: PDFString.of('Adobe'),
+        Ordering: PDFString.of('Identity'),
+        Supplement: 0,
+      },
+      FontDescriptor: context.register(descriptor),
+      CIDToGIDMap: context.register(context.stream(glyphMapBytes)),
+    }),
   );
 }
 
-export function createInvisibleFont(objects: PdfObjectWriter): InvisibleFont {
-  const objectNumber = objects.allocateObjectNumber();
+export function createInvisibleFont(context: PDFContext): InvisibleFont {
+  const reference = context.nextRef();
   const codeByCharacter = new Map<string, string>();
   // Code 0 is reserved for .notdef.
   const countCodes = (): number => codeByCharacter.size + 1;
 
+  function assignCode(character: string): string {
+    const code = formatUint16Hex(countCodes());
+    codeByCharacter.set(character, code);
+    return code;
+  }
+
   return {
-    objectNumber,
-    encodeCharacter(character) {
-      const code = codeByCharacter.get(character) ?? formatUint16Hex(countCodes());
-      codeByCharacter.set(character, code);
-      return code;
-    },
-    async writeObjects() {
-      const cidFont = await writeCidFont(objects, countCodes());
-      const toUnicodeMap = await objects.writeCompressedStream(createToUnicodeMap(codeByCharacter));
-      await objects.writeDictionary(
-        '/Type /Font /Subtype /Type0 /BaseFont /Invisible /Encoding /Identity-H ' +
-          `/DescendantFonts [${formatReference(cidFont)}] /ToUnicode ${formatReference(toUnicodeMap)}`,
-        objectNumber,
-      );
+    reference,
+    encodeCharacter: (character) => codeByCharacter.get(character) ?? assignCode(character),
+    registerObjects() {
+      const font = context.obj({
+        Type: 'Font',
+        Subtype: 'Type0',
+        BaseFont: 'Invisible',
+        Encoding: 'Identity-H',
+        DescendantFonts: [registerCidFont(context, countCodes())],
+        ToUnicode: context.register(context.stream(createToUnicodeMap(codeByCharacter))),
+      });
+      context.assign(reference, font);
     },
   };
 }

@@ -5,7 +5,7 @@ import { addTestDocument } from '../../../test/test-documents';
 import { createTestRequest, shareTestExport } from '../../../test/test-exports';
 import { createTestPorts, type TestPorts } from '../../../test/test-ports';
 import { createTestVault } from '../../../test/test-vault';
-import { readPdfPages } from '../../../test/wasm/read-pdf-pages';
+import { readPdfTexts } from '../../../test/wasm/read-pdf-pages';
 import type { Page } from '../documents/page';
 import { listPages } from '../documents/page-repository';
 import type { BlobReference } from '../vault/blob-store';
@@ -40,7 +40,7 @@ async function prepareDocument(observer?: Parameters<typeof prepareExport>[2]) {
 
 async function exportPageTexts(options?: Partial<ExportOptions>) {
   const { bytes } = await shareTestExport(vault, ports.shareSheet, [documentId], options);
-  return (await readPdfPages(bytes)).map(({ text }) => text);
+  return readPdfTexts(bytes);
 }
 
 function executeSql(sql: string) {
@@ -74,6 +74,12 @@ test('reports progress after each page', async () => {
   const onProgress = vi.fn();
   await prepareDocument({ onProgress });
   expect(onProgress.mock.calls.flat()).toEqual([1, 2]);
+});
+
+test('keeps the screen on only while it writes', async () => {
+  const holderCounts: number[] = [];
+  await prepareDocument({ onProgress: () => holderCounts.push(ports.wakeLock.holderCount) });
+  expect([...holderCounts, ports.wakeLock.holderCount]).toEqual([1, 1, 0]);
 });
 
 test('omits documents that are in Trash or missing', async () => {

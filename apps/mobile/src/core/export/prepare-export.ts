@@ -1,4 +1,3 @@
-import type { FileStore } from '../ports/file-store';
 import type { FileWriter } from '../ports/temporary-file-store';
 import type { Vault } from '../vault/vault';
 import { CorruptBlobError, VaultLockedError } from '../vault/vault-errors';
@@ -36,11 +35,25 @@ interface ExportObserver {
   readonly onProgress?: (completedPageCount: number) => void;
 }
 
-async function assertFreeSpace(fileStore: FileStore, byteCount: number): Promise<void> {
-  const requiredByteCount = byteCount + RESERVED_BYTE_COUNT;
-  const freeByteCount = await fileStore.getFreeByteCount();
-  if (freeByteCount < requiredByteCount)
-    throw new ExportStorageError(requiredByteCount, freeByteCount);
+/** Returns the estimated size of the file. Throws if it exceeds a PDF's limit or the free space. */
+async function checkFileSize(vault: Vault, request: ExportRequest): Promise<number> {
+  const { format, imageSize } = request.options;
+  const pages = listExportPages(request.documents);
+  const maxByteCount = getSharedFileType(request) === 'pdf' ? MAX_PDF_BYTE_COUNT : Infinity;
+  const freeByteCount = await vault.ports.fileStore.getFreeByteCount();
+  const usableByteCount = freeByteCount - RESERVED_BYTE_COUNT;
+
+  // Encoding sample pages is slow, and unnecessary if the stored images fit.
+  const originalByteCount = estimateByteCount(pages, format, 1);
+  if (originalByteCount <= Math.min(maxByteCount, usableByteCount)) return originalByteCount;
+
+  const ratio = await measureCompressionRatio(vault, selectSamplePages(pages), imageSize);
+  const byteCount = estimateByteCount(pages, format, ratio);
+  if (byteCount > maxByteCount) throw new PdfTooLargeError(maxByteCount, byteCount);
+  if (byteCount > usableByteCount) {
+    throw new ExportStorageError(byteCount + RESERVED_BYTE_COUNT, freeByteCount);
+  }
+  return byteCount;
 }
 
 /**
@@ -56,12 +69,7 @@ export async function prepareExport(
   const { options } = request;
   const fileType = getSharedFileType(request);
   const pages = listExportPages(request.documents);
-  const ratio = await measureCompressionRatio(vault, selectSamplePages(pages), options.imageSize);
-  const estimatedByteCount = estimateByteCount(pages, options.format, ratio);
-  if (fileType === 'pdf' && estimatedByteCount > MAX_PDF_BYTE_COUNT) {
-    throw new PdfTooLargeError(MAX_PDF_BYTE_COUNT, estimatedByteCount);
-  }
-  await assertFreeSpace(ports.fileStore, estimatedByteCount);
+  const estimatedByteCount = await checkFileSize(vault, request);
 
   const damagedPages: DamagedPage[] = [];
   let completedPageCount = 0;
@@ -85,7 +93,7 @@ export async function prepareExport(
 
   async function writeContent(output: FileWriter): Promise<void> {
     try {
-      await writeExport(request, readPage, output);
+      await writeExport(ports.zlib, request, readPage, output);
     } catch (error) {
       assertRunning();
       // The error of a write to a full disk has no portable code, so the free space identifies it.
@@ -100,6 +108,8 @@ export async function prepareExport(
 
   const name = getFileName(request.baseName, fileType);
   const { mimeType } = FILE_TYPES[fileType];
-  const file = await createTemporaryExportFile(ports, { name, mimeType }, writeContent);
+  const file = await ports.wakeLock.runWithLock(() =>
+    createTemporaryExportFile(ports, { name, mimeType }, writeContent),
+  );
   return { file, damagedPages };
 }

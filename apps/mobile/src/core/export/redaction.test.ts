@@ -59,6 +59,16 @@ test('toggling any word twice leaves no region', () => {
   );
 });
 
+test('toggling a word keeps a larger region that covers it', () => {
+  const regions = [{ x: 0, y: 0, width: 1, height: 0.5 }];
+  expect(toggleWordRedaction(regions, LEFT_WORD, IMAGE_SIZE)).toEqual(regions);
+});
+
+test('toggling a word removes the region that a tap added at another scale', () => {
+  const regions = applyTap([], WORDS, createTap(0.2, 0.11));
+  expect(toggleWordRedaction(regions, LEFT_WORD, { width: 333, height: 666 })).toEqual([]);
+});
+
 test('a tap between two words redacts the nearer one', () => {
   const regions = applyTap([], WORDS, createTap(0.32, 0.11));
   expect(WORDS.map((word) => isWordRedacted(regions, word))).toEqual([false, true]);

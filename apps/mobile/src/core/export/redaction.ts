@@ -26,8 +26,8 @@ function containsPoint(region: Rectangle, point: Point): boolean {
   return getDistanceToRectangle(point, region, { width: 1, height: 1 }) <= CONTAINMENT_TOLERANCE;
 }
 
-function coversWord(region: Rectangle, { box }: OcrWord): boolean {
-  return [box, getBottomRight(box)].every((corner) =>
+function containsRectangle(region: Rectangle, rectangle: Rectangle): boolean {
+  return [rectangle, getBottomRight(rectangle)].every((corner) =>
     containsPoint(region, clampToUnitSquare(corner)),
   );
 }
@@ -64,18 +64,38 @@ function createWordRegion({ box }: OcrWord, { width, height }: Size): Rectangle 
 
 /** Whether one region covers the whole of `word`. */
 export function isWordRedacted(regions: readonly Rectangle[], word: OcrWord): boolean {
-  return regions.some((region) => coversWord(region, word));
+  return regions.some((region) => containsRectangle(region, word.box));
 }
 
-/** Adds a region over `word`, or removes the regions that cover it. */
+function findWordRegion(
+  regions: readonly Rectangle[],
+  word: OcrWord,
+  imageSize: Size,
+): Rectangle | undefined {
+  const wordRegion = createWordRegion(word, imageSize);
+  return regions.find(
+    (region) => containsRectangle(region, word.box) && containsRectangle(wordRegion, region),
+  );
+}
+
+/** `false` if `word` lies under a larger region, whose removal would reveal more than the word. */
+export function canToggleWord(
+  regions: readonly Rectangle[],
+  word: OcrWord,
+  imageSize: Size,
+): boolean {
+  return !isWordRedacted(regions, word) || findWordRegion(regions, word, imageSize) !== undefined;
+}
+
+/** Adds a region over `word`, or removes the word's own region. */
 export function toggleWordRedaction(
   regions: readonly Rectangle[],
   word: OcrWord,
   imageSize: Size,
 ): readonly Rectangle[] {
-  return isWordRedacted(regions, word)
-    ? regions.filter((region) => !coversWord(region, word))
-    : [...regions, createWordRegion(word, imageSize)];
+  if (!isWordRedacted(regions, word)) return [...regions, createWordRegion(word, imageSize)];
+  const wordRegion = findWordRegion(regions, word, imageSize);
+  return regions.filter((region) => region !== wordRegion);
 }
 
 interface Tap {

@@ -1,15 +1,31 @@
+import { webcrypto } from 'node:crypto';
+
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
-import { createTestPorts, type TestPorts } from '../../../test/test-ports';
+import { createFakeAppLifecycle } from '../../../test/fakes/fake-app-lifecycle';
+import { createFakeClock } from '../../../test/fakes/fake-clock';
+import { createFakeShareSheet } from '../../../test/fakes/fake-share-sheet';
+import { createFakeTemporaryFileStore } from '../../../test/fakes/fake-temporary-file-store';
 import { createTemporaryExportFile } from './temporary-export-file';
 
 const MINUTE_MS = 60_000;
 const FILE = { name: 'Lease.pdf', mimeType: 'application/pdf' };
 
-let ports: TestPorts;
+function createFilePorts() {
+  const temporaryFileStore = createFakeTemporaryFileStore();
+  return {
+    appLifecycle: createFakeAppLifecycle(),
+    clock: createFakeClock(),
+    crypto: webcrypto,
+    shareSheet: createFakeShareSheet(temporaryFileStore),
+    temporaryFileStore,
+  };
+}
 
-beforeEach(async () => {
-  ports = await createTestPorts();
+let ports: ReturnType<typeof createFilePorts>;
+
+beforeEach(() => {
+  ports = createFilePorts();
 });
 
 function createFile() {

@@ -1,4 +1,5 @@
 import type { FileWriter } from '../ports/temporary-file-store';
+import type { Zlib } from '../ports/zlib';
 import type { ExportDocument, ExportPage } from './export-documents';
 import {
   getFileName,
@@ -17,13 +18,14 @@ import { createZipWriter } from './zip-writer';
 type PageReader = (document: ExportDocument, page: ExportPage) => Promise<PageContent | null>;
 
 async function writePdf(
+  zlib: Zlib,
   request: ExportRequest,
   file: PlannedFile,
   readPage: PageReader,
   output: FileWriter,
 ): Promise<void> {
   const { paperSize, usesCardLayout } = request.options;
-  const pdf = createPdfWriter(output);
+  const pdf = createPdfWriter(zlib, output);
   for (const document of file.documents) {
     const isCard = usesCardLayout && supportsCardLayout(document, request.documents.length);
     const cardSides: PageContent[] = [];
@@ -54,18 +56,19 @@ async function writeJpeg(
 
 /** Appends the PDF, JPEG or ZIP for `request` to `output`, one page at a time. */
 export async function writeExport(
+  zlib: Zlib,
   request: ExportRequest,
   readPage: PageReader,
   output: FileWriter,
 ): Promise<void> {
   const { format } = request.options;
-  const zip = getSharedFileType(request) === 'zip' ? createZipWriter(output) : null;
+  const zip = getSharedFileType(request) === 'zip' ? createZipWriter(zlib, output) : null;
   for (const file of planFiles(request)) {
     const entry = zip?.createEntry(
       getFileName(file.baseName, format),
       file.metadata?.updatedAt ?? null,
     );
-    if (format === 'pdf') await writePdf(request, file, readPage, entry ?? output);
+    if (format === 'pdf') await writePdf(zlib, request, file, readPage, entry ?? output);
     else await writeJpeg(file, readPage, entry ?? output);
     await entry?.close();
   }

@@ -1,11 +1,13 @@
-import { Zip, ZipPassThrough } from 'fflate';
+import { Zip, type ZipInputFile } from 'fflate';
 import { concatUint8Arrays } from 'uint8array-extras';
 
 import type { FileWriter } from '../ports/temporary-file-store';
+import type { Zlib } from '../ports/zlib';
 
 // A ZIP stores local time. These are the first and last dates that fflate accepts.
 const MIN_LOCAL_TIME = '1980-01-01T12:00';
 const MAX_LOCAL_TIME = '2099-12-31T12:00';
+/** Java's `ZipInputStream` rejects a streamed entry with the method "stored". */
 const DEFLATE_COMPRESSION_METHOD = 8;
 const MAX_BLOCK_BYTE_COUNT = 0xffff;
 /** With fflate's default, MS-DOS, Info-ZIP's unzip decodes UTF-8 names as code page 437. */
@@ -26,32 +28,25 @@ function createBlockHeader(byteCount: number, isFinal: boolean): Uint8Array<Arra
   return Uint8Array.of(Number(isFinal), byteCount, byteCount >> 8, ~byteCount, ~byteCount >> 8);
 }
 
-/**
- * An entry of non-compressed DEFLATE blocks, because JPEG data does not compress. Java's
- * `ZipInputStream` rejects a streamed entry with the method "stored", and fflate's `ZipDeflate`
- * keeps a buffer for every entry until the archive ends.
- */
-class UncompressedDeflateEntry extends ZipPassThrough {
-  override compression = DEFLATE_COMPRESSION_METHOD;
-  override os = UNIX_HOST_SYSTEM;
-  override attrs = UNIX_REGULAR_FILE_ATTRIBUTES;
-
-  protected override process(chunk: Uint8Array<ArrayBuffer>, isFinal: boolean): void {
-    for (let offset = 0; offset < chunk.length; offset += MAX_BLOCK_BYTE_COUNT) {
-      const block = chunk.subarray(offset, offset + MAX_BLOCK_BYTE_COUNT);
-      this.ondata(null, createBlockHeader(block.length, false), false);
-      this.ondata(null, block, false);
-    }
-    if (isFinal) this.ondata(null, createBlockHeader(0, true), true);
+// fflate's ZipDeflate does this too, but copies and checksums byte by byte in JavaScript.
+function encodeUncompressedBlocks(bytes: Uint8Array): Uint8Array<ArrayBuffer> {
+  const chunks: Uint8Array[] = [];
+  for (let offset = 0; offset < bytes.length; offset += MAX_BLOCK_BYTE_COUNT) {
+    const block = bytes.subarray(offset, offset + MAX_BLOCK_BYTE_COUNT);
+    chunks.push(createBlockHeader(block.length, false), block);
   }
+  return concatUint8Arrays(chunks);
 }
 
 function clampTime(epochMs: number): number {
   return Math.min(Math.max(epochMs, Date.parse(MIN_LOCAL_TIME)), Date.parse(MAX_LOCAL_TIME));
 }
 
-/** Streams a ZIP. fflate switches to ZIP64 above 65,535 entries or 4 GiB. */
-export function createZipWriter(output: Pick<FileWriter, 'appendBytes'>): ZipWriter {
+/**
+ * Streams a ZIP without compression, which does not shrink JPEG data. fflate switches to ZIP64 above
+ * 65,535 entries or 4 GiB.
+ */
+export function createZipWriter(zlib: Zlib, output: Pick<FileWriter, 'appendBytes'>): ZipWriter {
   const pendingChunks: Uint8Array[] = [];
   const zip = new Zip((error, chunk) => {
     if (error !== null) throw error;
@@ -59,25 +54,35 @@ export function createZipWriter(output: Pick<FileWriter, 'appendBytes'>): ZipWri
   });
 
   async function flushChunks(): Promise<void> {
-    if (pendingChunks.length === 0) return;
-    await output.appendBytes(concatUint8Arrays(pendingChunks.splice(0)));
+    for (const chunk of pendingChunks.splice(0)) await output.appendBytes(chunk);
   }
 
   return {
     createEntry(name, modifiedAt) {
-      const entry = new UncompressedDeflateEntry(name);
-      entry.mtime = clampTime(modifiedAt ?? 0);
-      let isAdded = false;
+      const checksum = new zlib.Crc32();
+      const entry: ZipInputFile = {
+        filename: name,
+        mtime: clampTime(modifiedAt ?? 0),
+        compression: DEFLATE_COMPRESSION_METHOD,
+        os: UNIX_HOST_SYSTEM,
+        attrs: UNIX_REGULAR_FILE_ATTRIBUTES,
+        size: 0,
+        crc: 0,
+      };
       return {
-        appendBytes(bytes) {
-          if (!isAdded) zip.add(entry);
-          isAdded = true;
-          entry.push(bytes);
-          return flushChunks();
+        async appendBytes(bytes) {
+          if (bytes.length === 0) return;
+          if (entry.size === 0) zip.add(entry);
+          entry.size += bytes.length;
+          checksum.addBytes(bytes);
+          entry.ondata?.(null, encodeUncompressedBlocks(bytes), false);
+          await flushChunks();
         },
-        close() {
-          if (isAdded) entry.push(new Uint8Array(), true);
-          return flushChunks();
+        async close() {
+          if (entry.size === 0) return;
+          entry.crc = checksum.getValue();
+          entry.ondata?.(null, createBlockHeader(0, true), true);
+          await flushChunks();
         },
       };
     },

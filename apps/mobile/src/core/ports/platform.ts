@@ -24,6 +24,8 @@ import type { ShareSheet } from './share-sheet';
 import type { Skia } from './skia';
 import type { TemporaryFileStore } from './temporary-file-store';
 import type { TextRecognizer } from './text-recognizer';
+import type { WakeLock } from './wake-lock';
+import type { Zlib } from './zlib';
 
 /** Every device capability that has no React component. */
 export interface Ports {
@@ -49,6 +51,8 @@ export interface Ports {
   readonly skia: Skia;
   readonly temporaryFileStore: TemporaryFileStore;
   readonly textRecognizer: TextRecognizer;
+  readonly wakeLock: WakeLock;
+  readonly zlib: Zlib;
 }
 
 /** Everything that an entry point passes to `App`. */

@@ -78,7 +78,7 @@ export function ExportOptionFields({ form, onChange }: ExportFormProps): ReactNo
           <SwitchRow
             title={t('cardLayout.title')}
             subtitle={t('cardLayout.subtitle')}
-            isOn={values.usesCardLayout}
+            isOn={request.options.usesCardLayout}
             onChange={(usesCardLayout) => onChange({ usesCardLayout })}
           />
         )}

@@ -21,6 +21,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
   const job = useExportJob();
   const form = formState.data;
   const redactionPage = form?.selectedPages.find(({ id }) => id === form.values.redactionPageId);
+  const hasDocuments = form !== undefined && form.documents.length > 0;
   const hasRegions = form !== undefined && form.regionCount > 0;
   const hasTypedName = form !== undefined && form.values.fileName !== '';
   const isShared = job.state.status === 'shared';
@@ -56,6 +57,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
         isOpen={redactionPage === undefined}
         title={t('title')}
         action={form !== undefined && <SelectAllButton form={form} onChange={changeValues} />}
+        footer={hasDocuments ? <ExportAction form={form} job={job} /> : undefined}
         isSwipeEnabled={!hasUnsharedInput}
         onClose={closeSheet}
       >
@@ -71,7 +73,6 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>): Reac
               <>
                 <SelectionList form={loadedForm} onChange={changeValues} />
                 <ExportOptionFields form={loadedForm} onChange={changeValues} />
-                <ExportAction form={loadedForm} job={job} />
               </>
             )
           }

@@ -125,6 +125,7 @@ export function RedactionEditor({ form, page, onChange }: RedactionEditorProps):
         isOpen={isWordListOpen}
         words={words}
         regions={regions}
+        imageSize={page}
         onToggle={(word) => setRegions(toggleWordRedaction(regions, word, page))}
         onClose={() => setIsWordListOpen(false)}
       />

@@ -27,6 +27,8 @@ const formValuesSchema = exportOptionsSchema.extend({
   routeKey: z.string(),
   /** Page ids for one document, and document ids for several. `null` selects everything. */
   selectedIds: z.array(z.string()).nullable(),
+  /** `null` selects the default for the selected documents. */
+  usesCardLayout: z.boolean().nullable(),
   /** What the user typed. An empty string selects the default name. */
   fileName: z.string(),
   /** The page that is open in the redaction editor. */
@@ -75,23 +77,24 @@ export function useExportForm(routeKey: string, documentIds: readonly string[]):
   });
   const documents = documentsQuery.data ?? NO_DOCUMENTS;
 
-  const values: ExportFormValues =
-    draft.values?.routeKey === routeKey
-      ? draft.values
-      : {
-          ...createDefaultOptions(documents, ports.region),
-          routeKey,
-          selectedIds: null,
-          fileName: '',
-          redactionPageId: null,
-        };
-  const { selectedIds } = values;
+  const draftValues = draft.values?.routeKey === routeKey ? draft.values : null;
+  const selectedIds = draftValues?.selectedIds ?? null;
   const selectedDocuments = useMemo(
     () => applySelection(documents, selectedIds),
     [documents, selectedIds],
   );
   const selectedPages = useMemo(() => listExportPages(selectedDocuments), [selectedDocuments]);
 
+  const defaultOptions = createDefaultOptions(selectedDocuments, ports.region);
+  const values: ExportFormValues = draftValues ?? {
+    ...defaultOptions,
+    routeKey,
+    selectedIds,
+    usesCardLayout: null,
+    fileName: '',
+    redactionPageId: null,
+  };
+  const usesCardLayout = values.usesCardLayout ?? defaultOptions.usesCardLayout;
   const defaultName = getDefaultBaseName(
     selectedDocuments.length > 0 ? selectedDocuments : documents,
   );
@@ -101,7 +104,7 @@ export function useExportForm(routeKey: string, documentIds: readonly string[]):
     selectedPages,
     request: {
       documents: selectedDocuments,
-      options: values,
+      options: { ...values, usesCardLayout },
       baseName: sanitizeBaseName(values.fileName, defaultName),
     },
     regionCount: selectedPages.reduce(

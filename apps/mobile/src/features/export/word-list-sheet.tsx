@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { isWordRedacted } from '../../core/export/redaction';
-import type { Rectangle } from '../../core/geometry/shapes';
+import { canToggleWord, isWordRedacted } from '../../core/export/redaction';
+import type { Rectangle, Size } from '../../core/geometry/shapes';
 import type { OcrWord } from '../../core/ocr/ocr-blob';
 import { Chip } from '../../ui/chip';
 import { Sheet } from '../../ui/sheet';
@@ -14,6 +14,7 @@ const WORDS_PER_BATCH = 120;
 interface WordListProps {
   readonly words: readonly OcrWord[];
   readonly regions: readonly Rectangle[];
+  readonly imageSize: Size;
   readonly onToggle: (word: OcrWord) => void;
 }
 
@@ -22,7 +23,7 @@ interface WordListSheetProps extends WordListProps {
   readonly onClose: () => void;
 }
 
-function WordList({ words, regions, onToggle }: WordListProps): ReactNode {
+function WordList({ words, regions, imageSize, onToggle }: WordListProps): ReactNode {
   const { t } = useTranslation('export');
   const [visibleWordCount, setVisibleWordCount] = useState(WORDS_PER_BATCH);
   return (
@@ -36,6 +37,7 @@ function WordList({ words, regions, onToggle }: WordListProps): ReactNode {
             aria-checked={isRedacted}
             label={word.text}
             variant={isRedacted ? 'selected' : 'outlined'}
+            disabled={!canToggleWord(regions, word, imageSize)}
             onPress={() => onToggle(word)}
           />
         );

@@ -1,11 +1,21 @@
+import {
+  beginText,
+  concatTransformationMatrix,
+  drawObject,
+  endText,
+  popGraphicsState,
+  pushGraphicsState,
+  setFontAndSize,
+  setTextRenderingMode,
+  TextRenderingMode,
+} from '@cantoo/pdf-lib';
+
 import type { Rectangle } from '../geometry/shapes';
 import type { OcrWord } from '../ocr/ocr-blob';
 import { GLYPH_WIDTH, type InvisibleFont } from './pdf-font';
-import { formatNumbers } from './pdf-syntax';
 
-export const FONT_RESOURCE_NAME = '/Text';
+export const FONT_RESOURCE_NAME = 'Text';
 
-const INVISIBLE_RENDERING_MODE = 3;
 /** Hebrew, Arabic, Syriac, Thaana and their presentation forms. */
 const RIGHT_TO_LEFT_CHARACTER = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 /** Latin letters and digits keep their order inside a right-to-left word. */
@@ -38,26 +48,39 @@ function getTextMatrix(word: OcrWord, characterCount: number, frame: Rectangle):
   }
 }
 
+function roundToTwoDecimals(value: number): number {
+  return Math.round(value * 100) / 100;
+}
+
+// A page has hundreds of words, and pdf-lib's operator objects for them are slow without a JIT.
+function createWordOperators(word: OcrWord, frame: Rectangle, font: InvisibleFont): string {
+  const characters = listCharactersInVisualOrder(word.text);
+  if (characters.length === 0) return '';
+  const matrix = getTextMatrix(word, characters.length, frame).map(roundToTwoDecimals);
+  // Without the space, viewers join words whose boxes are close together.
+  const codes = characters.map(font.encodeCharacter).join('') + font.encodeCharacter(' ');
+  return `${matrix.join(' ')} Tm <${codes}> Tj`;
+}
+
 /**
- * Returns the content stream operators that place `words` invisibly over an image. `frame` is the
- * image's area in PDF user space, where `y` is the bottom edge.
+ * Returns the content stream operators that draw the image resource `imageName` with `words`
+ * invisibly over it. `frame` is in PDF user space, where `y` is the bottom edge.
  */
-export function createTextLayer(
+export function createPageOperators(
+  imageName: string,
   words: readonly OcrWord[],
   frame: Rectangle,
   font: InvisibleFont,
 ): string {
-  const wordOperators = words.flatMap((word) => {
-    const characters = listCharactersInVisualOrder(word.text);
-    if (characters.length === 0) return [];
-    const matrix = formatNumbers(getTextMatrix(word, characters.length, frame));
-    // Without the space, viewers join words whose boxes are close together.
-    const codes = [...characters, ' '].map(font.encodeCharacter).join('');
-    return [`${matrix} Tm <${codes}> Tj`];
-  });
   return [
-    `BT ${INVISIBLE_RENDERING_MODE} Tr ${FONT_RESOURCE_NAME} 1 Tf`,
-    ...wordOperators,
-    'ET',
+    pushGraphicsState(),
+    concatTransformationMatrix(frame.width, 0, 0, frame.height, frame.x, frame.y),
+    drawObject(imageName),
+    popGraphicsState(),
+    beginText(),
+    setTextRenderingMode(TextRenderingMode.Invisible),
+    setFontAndSize(FONT_RESOURCE_NAME, 1),
+    ...words.map((word) => createWordOperators(word, frame, font)),
+    endText(),
   ].join('\n');
 }
