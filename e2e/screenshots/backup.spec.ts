@@ -90,6 +90,17 @@ test('backup file and restore', async ({ page }) => {
   await captureScreen(page, 'restore-pin');
   await enterNewPin(page);
   await expectText(page, /^3 documents · Backup file saved/);
+
+  await addSampleDocuments(page, ['Washing machine warranty']);
+  await pressButton(page, 'Lock');
+  await pressButton(page, 'Forgot your PIN?');
+  await pressButton(page, /^Restore a backup/);
+  await page.getByRole('textbox').fill('replace');
+  await pressButton(page, 'Choose a backup');
+  await pickBackupFile(page, fileBytes);
+  await submitRestorePassphrase(page);
+  await expectText(page, /^1 document on this phone isn’t in the backup/);
+  await captureScreen(page, 'restore-data-loss-locked');
 });
 
 test('cloud backup setup', async ({ page }) => {
@@ -128,6 +139,23 @@ test('cloud backup failures and check', async ({ page }) => {
   await expectText(page, 'Your backup restores');
   await captureScreen(page, 'backup-check-passed');
   await pressButton(page, 'Done');
+
+  await setConnectionType(page, 'cellular');
+  await page.evaluate(() => {
+    const [{ objects }] = window.preview.platform.backupService.simulatedServer.accounts.values();
+    const [hash] = objects.keys();
+    objects.set(hash, Uint8Array.of(1));
+  });
+  await pressButton(page, /^Check my backup/);
+  await fillField(page, 'Backup passphrase', PASSPHRASE);
+  await pressButton(page, 'Check backup');
+  await expectText(page, 'Your cloud backup is damaged');
+  await captureScreen(page, 'backup-check-corrupt');
+  await pressButton(page, /^Back to|^Back$/);
+  await expectText(page, 'Backup needs repair');
+  await captureScreen(page, 'backup-cloud-corrupt');
+  await setConnectionType(page, 'wifi');
+  await expectText(page, 'Backed up');
 
   await setConnectionType(page, 'offline');
   await addSampleDocuments(page, ['Washing machine warranty']);

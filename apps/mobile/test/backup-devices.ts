@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { openBackup, type BackupSource } from '../src/core/backup/backup-reader';
+import {
+  openBackup,
+  openBackupWithKey,
+  verifyBackup,
+  type BackupSource,
+  type OpenedBackup,
+} from '../src/core/backup/backup-reader';
 import { writeAccountSession, type AccountSession } from '../src/core/backup/cloud/account-session';
 import { openCloudSource } from '../src/core/backup/cloud/cloud-source';
 import { updateCloudState } from '../src/core/backup/cloud/cloud-state';
@@ -67,6 +73,18 @@ export async function restoreOnNewDevice(device: CloudDevice): Promise<CloudDevi
     session,
     vault: await restoreVault(ports, await openCloudSource(ports, session)),
   };
+}
+
+/** Verifies every object of the cloud backup of `device`'s vault, and returns the backup. */
+export async function verifyCloudBackup({
+  ports,
+  vault,
+  session,
+}: CloudDevice): Promise<OpenedBackup> {
+  const source = await openCloudSource(ports, session);
+  const backup = await openBackupWithKey(ports.crypto, source, vault.getVaultKey());
+  await verifyBackup(backup);
+  return backup;
 }
 
 export function listTitles(vault: Vault): Promise<string[]> {

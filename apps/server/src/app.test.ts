@@ -1,6 +1,7 @@
 import { MAX_ENVELOPE_BYTE_COUNT, MAX_OBJECT_BYTE_COUNT } from '@paperlatch/backup-protocol';
-import { afterEach, beforeEach, describe, expect, test } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
+import { reduceScryptCost } from '../test/fast-scrypt';
 import { createTestDatabase } from '../test/test-database';
 import {
   generateCredentials,
@@ -33,6 +34,8 @@ async function createRawClient() {
   };
   return (request) => app.inject({ ...request, headers: { ...baseHeaders, ...request.headers } });
 }
+
+beforeAll(reduceScryptCost);
 
 beforeEach(async () => {
   database = await createTestDatabase();
@@ -73,6 +76,14 @@ test('never commits a manifest while its object is being deleted', async () => {
     ]);
     expect(results.filter((result) => result.status === 'fulfilled')).toHaveLength(1);
   }
+});
+
+test('replaces the corrupt bytes of an object that is uploaded again', async () => {
+  const account = await registerTestAccount((await startInstance()).api);
+  const { hash, bytes } = await uploadObject(account);
+  await database.queryRows("UPDATE objects SET bytes = 'corrupt'");
+  await account.putObject(hash, bytes, 'blob');
+  expect(await account.getObject(hash)).toEqual(bytes);
 });
 
 describe('authentication', () => {

@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { createFakeBackupService } from '../../mobile/test/fakes/fake-backup-service';
+import { reduceScryptCost } from './fast-scrypt';
 import { createTestDatabase } from './test-database';
 import {
   generateCredentials,
@@ -28,6 +29,8 @@ async function startServer() {
 function expectErrorCode(request, code) {
   return expect(request).rejects.toMatchObject({ code });
 }
+
+beforeAll(reduceScryptCost);
 
 describe.each([
   ['the fake', startFake],
@@ -150,6 +153,10 @@ describe.each([
       blob = await uploadObject(account, TEST_QUOTA_BYTE_COUNT);
       manifest = generateManifest([blob]);
       await account.putManifest(manifest.bytes, null);
+    });
+
+    test('admits a stored object again', async () => {
+      await expect(account.putObject(blob.hash, blob.bytes, 'blob')).resolves.toBeUndefined();
     });
 
     test('admits one snapshot of several', async () => {

@@ -17,6 +17,7 @@ const DOT_TONES: Record<BackupSummary['status'], Tone | null> = {
   outdated: 'warning',
   damaged: 'warning',
   conflict: 'danger',
+  corrupt: 'danger',
 };
 
 /** Home's subtitle: the document count and the state of the most complete backup. */

@@ -19,6 +19,7 @@ export function CloudBackupRow(): ReactNode {
     if (isBackingUp) return t('summary.backingUp');
     if (!status) return undefined;
     if (status.hasConflict) return t('row.conflict');
+    if (status.isCorrupt) return t('row.corrupt');
     if (lastBackupTime === null) return t('row.noBackup');
     if (status.changeCount > 0) return t('row.changeCount', { count: status.changeCount });
     return lastBackupTime;

@@ -42,9 +42,9 @@ export function storeObject(
   { hash, bytes, role }: HashedBytes & { readonly role: ObjectRole },
   quotaByteCount: number,
 ): void {
-  if (account.objects.has(hash)) return;
   const usedByteCount = countObjectBytes(account);
   const isAdmitted =
+    account.objects.has(hash) ||
     usedByteCount + bytes.length <= quotaByteCount ||
     (role === 'snapshot' && usedByteCount <= getMaxBackupByteCount(account, quotaByteCount));
   if (!isAdmitted) throw new BackupApiError('quotaExceeded');

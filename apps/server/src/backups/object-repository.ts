@@ -33,7 +33,10 @@ export async function findObject(pool: Pool, key: ObjectKey): Promise<Buffer | n
   return rows[0]?.bytes ?? null;
 }
 
-/** Stores the object unless it exists. The conditional UPDATE serializes concurrent quota checks. */
+/**
+ * Stores the object, or overwrites the stored bytes, which may be corrupt. The conditional UPDATE of the
+ * account serializes concurrent quota checks.
+ */
 export function storeObject(
   pool: Pool,
   { accountId, hash, bytes, role }: ObjectUpload,
@@ -45,7 +48,14 @@ export function storeObject(
        ON CONFLICT DO NOTHING`,
       [accountId, hash, bytes.length, bytes],
     );
-    if (insertion.rowCount === 0) return;
+    if (insertion.rowCount === 0) {
+      await client.query('UPDATE objects SET bytes = $3 WHERE account_id = $1 AND hash = $2', [
+        accountId,
+        hash,
+        bytes,
+      ]);
+      return;
+    }
     const update = await client.query(
       `UPDATE accounts SET used_byte_count = used_byte_count + $2
        WHERE id = $1 AND (

@@ -1,14 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { BackButton, NavigationBar } from '../../ui/navigation-bar';
 import { Screen, ScrollContent } from '../../ui/screen';
 import { ScreenTitle } from '../../ui/screen-title';
+import { useBackHandler } from '../../ui/use-back-handler';
 import { RouteBackButton } from '../route-back-button';
 
 export interface BackupHeading {
   readonly title: string;
   readonly subtitle: string;
-  /** Replaces the back button's default action, which pops the route. */
+  /** Replaces popping the route, for the header's back button and for Android's. */
   readonly onBack?: () => void;
 }
 
@@ -21,6 +23,7 @@ interface BackupLayoutProps {
 /** The frame of every backup and restore step. */
 export function BackupLayout({ heading, footer, children }: BackupLayoutProps): ReactNode {
   const { title, subtitle, onBack } = heading;
+  useBackHandler(useIsFocused() && onBack !== undefined, () => onBack?.());
   const backButton = onBack === undefined ? <RouteBackButton /> : <BackButton onPress={onBack} />;
   return (
     <Screen header={<NavigationBar leading={backButton} />} footer={footer}>

@@ -8,6 +8,7 @@ import { NoCloudBackupError, openCloudSource } from '../../core/backup/cloud/clo
 import { hasErrorCode } from '../../core/ports/backup-api';
 import { formatBackupError } from '../../locales/format-backup-error';
 import { usePlatform } from '../../state/platform-context';
+import { useCorruptionRecorder } from '../../state/use-cloud-backup';
 import { LoadingIndicator } from '../../ui/loading-indicator';
 import { StateCard } from '../../ui/state-card';
 import { BackupLayout, type BackupHeading } from './backup-layout';
@@ -32,12 +33,13 @@ export function CloudSourceBoundary({
 }: CloudSourceBoundaryProps): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
   const platform = usePlatform();
+  const recordCorruption = useCorruptionRecorder(session);
   const query = useQuery({
     queryKey: ['cloudSource', useId()],
     queryFn: ({ signal }) =>
       openCloudSource(platform, session, signal).catch((error: unknown) => {
         if (hasErrorCode(error, 'invalidToken')) onInvalidToken(error);
-        throw error;
+        return recordCorruption(error);
       }),
   });
 

@@ -3,10 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { IncorrectPassphraseError } from '../../core/backup/backup-errors';
 import { openBackup, type BackupSource, type OpenedBackup } from '../../core/backup/backup-reader';
+import type { AccountSession } from '../../core/backup/cloud/account-session';
 import { formatPastInstant } from '../../locales/format-date';
 import { joinLabels } from '../../locales/join-labels';
 import { usePlatform } from '../../state/platform-context';
 import { useAsyncAction } from '../../state/use-async-action';
+import { useCorruptionRecorder } from '../../state/use-cloud-backup';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { LabeledGroup } from '../../ui/section';
@@ -18,6 +20,8 @@ import { StatusCard } from './status-card';
 interface PassphrasePromptProps {
   readonly heading: BackupHeading;
   readonly source: BackupSource;
+  /** `null` for a backup file. */
+  readonly session: AccountSession | null;
   readonly submitLabel: string;
   readonly onOpened: (backup: OpenedBackup) => Promise<void> | void;
   readonly children?: ReactNode;
@@ -27,17 +31,19 @@ interface PassphrasePromptProps {
 export function PassphrasePrompt({
   heading,
   source,
+  session,
   submitLabel,
   onOpened,
   children,
 }: PassphrasePromptProps): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
   const { clock, crypto } = usePlatform();
+  const recordCorruption = useCorruptionRecorder(session);
   const [passphrase, setPassphrase] = useState('');
   const [error, setError] = useState<unknown>(null);
   const openAction = useAsyncAction(async () => {
     setError(null);
-    await onOpened(await openBackup(crypto, source, passphrase));
+    await onOpened(await openBackup(crypto, source, passphrase).catch(recordCorruption));
   }, setError);
   const { createdAt, documentCount } = source.envelope.header;
   const isIncorrect = error instanceof IncorrectPassphraseError;

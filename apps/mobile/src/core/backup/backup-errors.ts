@@ -1,3 +1,15 @@
+import { InvalidBackupError } from '@paperlatch/backup-protocol';
+
+/** The source lacks these objects, or holds other bytes under their hashes. An envelope counts as one. */
+export class CorruptObjectsError extends InvalidBackupError {
+  readonly hashes: readonly string[];
+
+  constructor(hashes: readonly string[]) {
+    super('corrupt', `${hashes.length} objects are missing or corrupt, including ${hashes[0]}`);
+    this.hashes = hashes;
+  }
+}
+
 export class IncorrectPassphraseError extends Error {
   override readonly name = 'IncorrectPassphraseError';
 

@@ -7,6 +7,7 @@ import { createBlobCipher, type BlobKind } from '../vault/blob-format';
 import type { BlobReference } from '../vault/blob-store';
 import type { Transaction } from '../vault/sql';
 import { deriveSubkey } from '../vault/vault-keys';
+import { CorruptObjectsError } from './backup-errors';
 import { decryptManifest, getPassphraseSlot, type BackupManifest } from './manifest';
 import { openPassphraseSlot } from './passphrase';
 import {
@@ -52,13 +53,7 @@ export async function openBackupWithKey(
   const cipher = createBlobCipher(crypto, blobKey);
 
   const decryptObject: OpenedBackup['decryptObject'] = async (kind, hash, ciphertext) => {
-    const actualHash = await computeSha256(crypto, ciphertext);
-    if (actualHash !== hash) {
-      throw new InvalidBackupError(
-        'corrupt',
-        `The object's hash must be ${hash}, got ${actualHash}`,
-      );
-    }
+    if ((await computeSha256(crypto, ciphertext)) !== hash) throw new CorruptObjectsError([hash]);
     return cipher.decryptBlob(kind, ciphertext).catch((error: unknown) => {
       throw new InvalidBackupError('corrupt', `Object ${hash} is not authentic`, error);
     });
@@ -109,9 +104,23 @@ export async function readVerifiedCiphertext(
   return ciphertext;
 }
 
-/** Reads and decrypts every object, and writes nothing. Throws `InvalidBackupError`. */
-export function verifyBackup(backup: OpenedBackup, options: TransferOptions = {}): Promise<void> {
-  return transferBlobs(backup.blobs, { ...options, phase: 'verifying' }, (blob) =>
-    readVerifiedCiphertext(backup, blob, options.signal),
-  );
+/**
+ * Reads and decrypts every object, and writes nothing. Throws `CorruptObjectsError` with every corrupt
+ * object that it found, even if another error then ended the check.
+ */
+export async function verifyBackup(
+  backup: OpenedBackup,
+  options: TransferOptions = {},
+): Promise<void> {
+  const corruptHashes: string[] = [];
+  const [result] = await Promise.allSettled([
+    transferBlobs(backup.blobs, { ...options, phase: 'verifying' }, (blob) =>
+      readVerifiedCiphertext(backup, blob, options.signal).catch((error: unknown) => {
+        if (!(error instanceof CorruptObjectsError)) throw error;
+        corruptHashes.push(blob.hash);
+      }),
+    ),
+  ]);
+  if (corruptHashes.length > 0) throw new CorruptObjectsError(corruptHashes);
+  if (result.status === 'rejected') throw result.reason;
 }

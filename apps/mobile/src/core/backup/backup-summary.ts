@@ -6,7 +6,8 @@ import { readCloudStatus } from './cloud/cloud-status';
 import { LAST_FILE_BACKUP_SETTING } from './file/file-backup-record';
 
 export type BackupSummary =
-  | { readonly status: 'none' | 'conflict' | 'damaged' }
+  /** `corrupt` concerns the server's objects, and `damaged` a blob on this device that the backup omits. */
+  | { readonly status: 'none' | 'conflict' | 'corrupt' | 'damaged' }
   /** `backedUp` means that the server holds the current state, and `fileSaved` that a file does. */
   | { readonly status: 'backedUp' | 'fileSaved'; readonly createdAt: number }
   | { readonly status: 'outdated'; readonly createdAt: number; readonly changeCount: number };
@@ -16,6 +17,7 @@ export async function readBackupSummary({ database, ports }: Vault): Promise<Bac
   const session = await readAccountSession(ports.secureStore);
   const cloud = session === null ? null : await readCloudStatus(database, session);
   if (cloud?.hasConflict) return { status: 'conflict' };
+  if (cloud?.isCorrupt) return { status: 'corrupt' };
   if (cloud !== null && cloud.damagedDocumentCount > 0) return { status: 'damaged' };
   const file = await readSetting(database, LAST_FILE_BACKUP_SETTING);
 

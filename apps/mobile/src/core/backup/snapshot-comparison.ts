@@ -1,7 +1,4 @@
-import { findUnfinishedDraft } from '../scanning/drafts';
-import type { SqlReader } from '../vault/sql';
-import { decodeSnapshot, type Snapshot, type SnapshotDocument } from './snapshot';
-import { querySnapshotBytes } from './snapshot-queries';
+import type { Snapshot, SnapshotDocument } from './snapshot';
 
 /** What is dropped when one snapshot replaces another. */
 export interface DataLoss {
@@ -10,6 +7,8 @@ export interface DataLoss {
   /** Its other documents, folders and settings that the replacement lacks or holds differently. */
   readonly editCount: number;
 }
+
+export const NO_DATA_LOSS: DataLoss = { documentCount: 0, editCount: 0 };
 
 /** Omits OCR results, which each phone computes by itself and which are not the user's edits. */
 function serializeDocument(document: SnapshotDocument): string {
@@ -37,11 +36,4 @@ export function computeDataLoss(replaced: Snapshot, replacement: Snapshot): Data
 
 export function hasDataLoss({ documentCount, editCount }: DataLoss): boolean {
   return documentCount + editCount > 0;
-}
-
-/** Returns what restoring `snapshot` drops from this vault. An unfinished scan counts as an edit. */
-export async function computeRestoreLoss(reader: SqlReader, snapshot: Snapshot): Promise<DataLoss> {
-  const loss = computeDataLoss(decodeSnapshot(await querySnapshotBytes(reader)), snapshot);
-  const hasDraft = (await findUnfinishedDraft(reader)) !== null;
-  return hasDraft ? { ...loss, editCount: loss.editCount + 1 } : loss;
 }

@@ -1,4 +1,4 @@
-import { beforeAll, expect, test } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import {
@@ -22,7 +22,7 @@ import { openBackup } from './backup-reader';
 import { openCloudSource } from './cloud/cloud-source';
 import { uploadBackup } from './cloud/upload-backup';
 import { queryDocumentBlobs } from './snapshot-queries';
-import { discardStagedRestore, stageRestore } from './stage-restore';
+import { discardStagedRestore, expireStagedRestore, stageRestore } from './stage-restore';
 
 let backup;
 
@@ -123,6 +123,37 @@ test('deletes the files of a cancelled restore', async () => {
   const ports = await createTestPorts();
   await Promise.all([stageRestore(ports, backup), discardStagedRestore(ports)]);
   expect(await ports.fileStore.listDirectory(VAULTS_DIRECTORY)).toEqual([]);
+});
+
+describe('an interrupted restore', () => {
+  const HOUR_MS = 3_600_000;
+  let ports;
+
+  async function countDirectoriesAfter(delayMs) {
+    ports.clock.advanceTime(delayMs);
+    await expireStagedRestore(ports);
+    return (await ports.fileStore.listDirectory(VAULTS_DIRECTORY)).length;
+  }
+
+  beforeEach(async () => {
+    ports = await createTestPorts();
+    await Promise.allSettled([stageRestore(ports, limitReads(1))]);
+    await expireStagedRestore(ports);
+  });
+
+  test('keeps its files for 47 hours', async () => {
+    expect(await countDirectoriesAfter(47 * HOUR_MS)).toBe(1);
+  });
+
+  test('has its files deleted after 48 hours', async () => {
+    expect(await countDirectoriesAfter(48 * HOUR_MS)).toBe(0);
+  });
+
+  test('gets a new retention period with each attempt', async () => {
+    ports.clock.advanceTime(47 * HOUR_MS);
+    await Promise.allSettled([stageRestore(ports, limitReads(1))]);
+    expect(await countDirectoriesAfter(2 * HOUR_MS)).toBe(1);
+  });
 });
 
 test('queues OCR for a page whose OCR blob the backup omitted', async () => {

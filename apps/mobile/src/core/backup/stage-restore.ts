@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { stringToUint8Array, uint8ArrayToString } from 'uint8array-extras';
 
 import {
   deleteStagedDirectories,
@@ -14,7 +15,7 @@ import { DEFAULT_LEAD_DAYS_SETTING } from '../reminders/reminder-defaults';
 import { createVault } from '../vault/open-vault';
 import { writeSetting } from '../vault/settings';
 import type { Vault, VaultCredentials } from '../vault/vault';
-import { getDatabasePath } from '../vault/vault-paths';
+import { getDatabasePath, getVaultDirectory } from '../vault/vault-paths';
 import { assertNotAborted } from './backup-errors';
 import type { OpenedBackup } from './backup-reader';
 import type { SnapshotDocument } from './snapshot';
@@ -24,9 +25,15 @@ import type { TransferOptions } from './transfer';
 
 /** Bounds the text that one transaction indexes. */
 const DOCUMENTS_PER_TRANSACTION = 100;
+const STAGED_RESTORE_RETENTION_MS = 48 * 3_600_000;
 
 /** An aborted restore may still be writing to the staged directory when the next operation begins. */
 const runExclusively = pLimit(1);
+
+/** The file holds the epoch milliseconds at which an interrupted restore counts as abandoned. */
+function getExpiryPath(directoryName: string): string {
+  return `${getVaultDirectory(directoryName)}/expiry`;
+}
 
 async function deleteDatabase(fileStore: FileStore, directoryName: string): Promise<void> {
   await fileStore.deletePath(`${getDatabasePath(directoryName)}-journal`);
@@ -86,6 +93,7 @@ async function buildStagedVault(
 ): Promise<VaultCredentials> {
   const directoryName = (await findStagedDirectory(ports)) ?? generateId(ports.crypto);
   await stageVaultDirectory(ports, directoryName);
+  await ports.fileStore.deletePath(getExpiryPath(directoryName));
   await deleteDatabase(ports.fileStore, directoryName);
   await stageBlobs(ports.fileStore, directoryName, backup, options);
 
@@ -119,4 +127,21 @@ export function stageRestore(
 /** Deletes a cancelled restore's files. Never rejects: the next restore reuses or deletes any that remain. */
 export function discardStagedRestore(ports: Ports): Promise<void> {
   return runExclusively(() => deleteStagedDirectories(ports)).catch(() => undefined);
+}
+
+/** Starts the retention period of an interrupted restore, or deletes its files if the period has ended. */
+export function expireStagedRestore(ports: Ports): Promise<void> {
+  const { clock, fileStore } = ports;
+  return runExclusively(async () => {
+    const directoryName = await findStagedDirectory(ports);
+    if (directoryName === null) return;
+    const expiryPath = getExpiryPath(directoryName);
+    const expiryBytes = await fileStore.readFile(expiryPath);
+    if (expiryBytes === null) {
+      const expiresAt = clock.getEpochMs() + STAGED_RESTORE_RETENTION_MS;
+      await fileStore.writeFile(expiryPath, stringToUint8Array(String(expiresAt)));
+    } else if (clock.getEpochMs() >= Number(uint8ArrayToString(expiryBytes))) {
+      await deleteStagedDirectories(ports);
+    }
+  });
 }

@@ -94,6 +94,20 @@ describe('Cloud Backup', () => {
     expect(await findButton('Back up now')).toBeDisabled();
   });
 
+  test('repairs a backup that Check my backup finds corrupt', async () => {
+    await openRoute('CloudBackup');
+    const { objects } = platform.backupService.accounts.get('owner@example.com');
+    const [[hash, expectedBytes]] = objects;
+    objects.set(hash, Uint8Array.of(1));
+    await pressButton(/Check my backup/);
+    await fillField('Backup passphrase', TEST_PASSPHRASE);
+    await pressButton('Check backup');
+    await pressButton('Repair backup');
+
+    await screen.findByText('Backed up');
+    expect(objects.get(hash)).toEqual(expectedBytes);
+  });
+
   test('says how many documents keeping this device drops', async () => {
     const otherDevice = await createCloudDevice(['Lease', 'Receipt'], platform.backupService);
     await uploadBackup(otherDevice.vault, otherDevice.session);

@@ -30,6 +30,7 @@ function useStatusContent(status: CloudStatus): StatusContent {
   const isDueOnWifi = isBackupDue(status, 'wifi');
 
   function formatPendingWork(): string {
+    if (status.isCorrupt) return t('corruptMessage');
     if (status.isPassphrasePending) return t('passphraseWaiting');
     return t('waiting', { count: status.changeCount });
   }
@@ -48,21 +49,23 @@ function useStatusContent(status: CloudStatus): StatusContent {
     return { icon: 'alert-circle-outline', tone: 'danger', ...texts };
   }
   if (status.isBackedUp) {
+    const isComplete = status.damagedDocumentCount === 0;
     return {
       icon: 'cloud-done-outline',
-      tone: 'success',
-      title: t('backedUp'),
+      tone: isComplete ? 'success' : 'warning',
+      title: t(isComplete ? 'backedUp' : 'incomplete'),
       message: t('backedUpMessage'),
     };
   }
-  return {
-    icon: 'cloud-upload-outline',
-    title: t(status.lastBackupAt === null ? 'noBackup' : 'outdated'),
-    message:
-      isCellular && isDueOnWifi
-        ? `${formatPendingWork()} ${t('waitingForWifi')}`
-        : formatPendingWork(),
-  };
+  const message =
+    isCellular && isDueOnWifi
+      ? `${formatPendingWork()} ${t('waitingForWifi')}`
+      : formatPendingWork();
+  if (status.isCorrupt) {
+    return { icon: 'alert-circle-outline', tone: 'danger', title: t('corrupt'), message };
+  }
+  const title = t(status.lastBackupAt === null ? 'noBackup' : 'outdated');
+  return { icon: 'cloud-upload-outline', title, message };
 }
 
 /** The state of the cloud backup, with the one action that the state calls for. */

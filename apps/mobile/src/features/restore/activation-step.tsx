@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { NewPinEntry } from '../../components/new-pin-entry';
-import { writeAccountSession, type AccountSession } from '../../core/backup/cloud/account-session';
+import type { AccountSession } from '../../core/backup/cloud/account-session';
+import { runWithRestoredSession } from '../../core/backup/restored-session';
 import type { VaultCredentials } from '../../core/vault/vault';
 import { switchToRestoredVault } from '../../state/lock-store';
 import { usePlatform } from '../../state/platform-context';
@@ -30,8 +31,11 @@ export function ActivationStep({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activateAction = useAsyncAction(
     async (pin: string) => {
-      if (session !== null) await writeAccountSession(platform.secureStore, session);
-      await switchToRestoredVault(platform, credentials, pin);
+      await runWithRestoredSession(
+        platform.secureStore,
+        { vaultId: credentials.vaultId, session },
+        () => switchToRestoredVault(platform, credentials, pin),
+      );
       credentials.vaultKey.fill(0);
       showSnackbar({ message: t('restored', { count: documentCount }) });
     },

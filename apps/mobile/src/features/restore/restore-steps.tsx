@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BackupHeading } from '../../components/backup/backup-layout';
@@ -8,17 +9,13 @@ import { TransferStep } from '../../components/backup/transfer-step';
 import { getUnlockedVault } from '../../core/access/lock-state';
 import type { BackupSource, OpenedBackup } from '../../core/backup/backup-reader';
 import type { AccountSession } from '../../core/backup/cloud/account-session';
-import {
-  computeRestoreLoss,
-  hasDataLoss,
-  type DataLoss,
-} from '../../core/backup/snapshot-comparison';
+import { computeLockedVaultLoss, computeRestoreLoss } from '../../core/backup/restore-loss';
+import { hasDataLoss, NO_DATA_LOSS, type DataLoss } from '../../core/backup/snapshot-comparison';
 import { discardStagedRestore, stageRestore } from '../../core/backup/stage-restore';
 import { useLockStore } from '../../state/lock-store';
 import { usePlatform } from '../../state/platform-context';
+import { useCorruptionRecorder } from '../../state/use-cloud-backup';
 import { ActivationStep } from './activation-step';
-
-const NO_LOSS: DataLoss = { documentCount: 0, editCount: 0 };
 
 interface RestoreStepsProps {
   readonly heading: Required<BackupHeading>;
@@ -33,16 +30,22 @@ interface RestoreStepsProps {
 export function RestoreSteps({ heading, source, session, children }: RestoreStepsProps): ReactNode {
   const { t } = useTranslation('backup', { keyPrefix: 'restore' });
   const platform = usePlatform();
+  const navigation = useNavigation();
   const vault = useLockStore(getUnlockedVault);
+  const recordCorruption = useCorruptionRecorder(session);
   const [review, setReview] = useState<{ backup: OpenedBackup; loss: DataLoss } | null>(null);
   const [step, setStep] = useState<'passphrase' | 'confirmation' | 'transfer'>('passphrase');
 
+  // A notification can open a document above this screen, and an edit there invalidates the review.
+  useEffect(() => navigation.addListener('blur', () => setStep('passphrase')), [navigation]);
+
   async function reviewBackup(backup: OpenedBackup): Promise<void> {
-    // A locked vault cannot be compared. Its replacement was confirmed before this screen opened.
     const loss =
-      vault === null ? NO_LOSS : await computeRestoreLoss(vault.database, backup.snapshot);
+      vault === null
+        ? await computeLockedVaultLoss(platform, backup)
+        : await computeRestoreLoss(vault.database, backup.snapshot);
     setReview({ backup, loss });
-    setStep(hasDataLoss(loss) ? 'confirmation' : 'transfer');
+    setStep(hasDataLoss(loss) || backup.damagedDocumentCount > 0 ? 'confirmation' : 'transfer');
   }
 
   function cancelRestore(): void {
@@ -56,7 +59,9 @@ export function RestoreSteps({ heading, source, session, children }: RestoreStep
         heading={{ title: heading.title, subtitle: t('transferSubtitle') }}
         initialPhase="restoring"
         failureTitle={t('failed')}
-        runTransfer={(options) => stageRestore(platform, review.backup, options)}
+        runTransfer={(options) =>
+          stageRestore(platform, review.backup, options).catch(recordCorruption)
+        }
         onCancel={cancelRestore}
       >
         {(credentials) => (
@@ -74,6 +79,7 @@ export function RestoreSteps({ heading, source, session, children }: RestoreStep
     <PassphrasePrompt
       heading={heading}
       source={source}
+      session={session}
       submitLabel={t('start')}
       onOpened={reviewBackup}
     >
@@ -81,7 +87,8 @@ export function RestoreSteps({ heading, source, session, children }: RestoreStep
       <DataLossSheet
         isOpen={step === 'confirmation'}
         side="local"
-        loss={review?.loss ?? NO_LOSS}
+        loss={review?.loss ?? NO_DATA_LOSS}
+        damagedDocumentCount={review?.backup.damagedDocumentCount}
         onConfirm={() => setStep('transfer')}
         onClose={() => setStep('passphrase')}
       />

@@ -1,8 +1,9 @@
-import { InvalidBackupError, parseEnvelope } from '@paperlatch/backup-protocol';
+import { parseEnvelope } from '@paperlatch/backup-protocol';
 
 import { computeSha256 } from '../../crypto/sha256';
-import { BackupApiError, hasErrorCode } from '../../ports/backup-api';
+import { BackupApiError, hasErrorCode, type AccountApi } from '../../ports/backup-api';
 import type { Ports } from '../../ports/platform';
+import { CorruptObjectsError } from '../backup-errors';
 import type { BackupSource } from '../backup-reader';
 import { readRevision } from '../change-log';
 import type { AccountSession } from './account-session';
@@ -21,15 +22,26 @@ interface CloudSource extends BackupSource {
   readonly manifestHash: string;
 }
 
+/** Another phone's backup replaces the envelope and deletes objects, which must not look like corruption. */
+async function assertManifestIsCurrent(api: AccountApi, manifestHash: string): Promise<void> {
+  const account = await api.getAccount();
+  if (account.manifestHash !== manifestHash) throw new BackupApiError('manifestChanged');
+}
+
 /** Downloads the account's envelope. Throws `NoCloudBackupError` or `InvalidBackupError`. */
 export async function openCloudSource(
   ports: Ports,
   session: AccountSession,
   signal?: AbortSignal,
 ): Promise<CloudSource> {
-  const envelopeBytes = await createRetryingApi(ports, session, signal).getManifest();
-  if (envelopeBytes === null) throw new NoCloudBackupError();
-  const manifestHash = await computeSha256(ports.crypto, envelopeBytes);
+  const accountApi = createRetryingApi(ports, session, signal);
+  const { manifestHash } = await accountApi.getAccount();
+  const envelopeBytes = await accountApi.getManifest();
+  if (manifestHash === null || envelopeBytes === null) throw new NoCloudBackupError();
+  if ((await computeSha256(ports.crypto, envelopeBytes)) !== manifestHash) {
+    await assertManifestIsCurrent(accountApi, manifestHash);
+    throw new CorruptObjectsError([manifestHash]);
+  }
   return {
     kind: 'cloud',
     manifestHash,
@@ -46,10 +58,8 @@ export async function openCloudSource(
         );
       } catch (error) {
         if (!hasErrorCode(error, 'notFound')) throw error;
-        // Another phone's backup deletes the objects that it no longer lists.
-        const account = await createRetryingApi(ports, session, readSignal).getAccount();
-        if (account.manifestHash !== manifestHash) throw new BackupApiError('manifestChanged');
-        throw new InvalidBackupError('corrupt', `The server has no object ${hash}`, error);
+        await assertManifestIsCurrent(createRetryingApi(ports, session, readSignal), manifestHash);
+        throw new CorruptObjectsError([hash]);
       }
     },
     async recordAsLastBackup(transaction, { manifest, damagedDocumentCount }) {

@@ -4,6 +4,7 @@ import { keySlotSchema } from '../../access/key-slot';
 import { readSetting, writeSetting, type Setting } from '../../vault/settings';
 import type { SqlReader, Transaction } from '../../vault/sql';
 import type { Vault } from '../../vault/vault';
+import { CorruptObjectsError } from '../backup-errors';
 import type { AccountSession } from './account-session';
 
 const backupRecordSchema = z.object({
@@ -34,6 +35,8 @@ const cloudStateSchema = z.object({
   requestedConnectionType: z.enum(['wifi', 'cellular']).nullable().default(null),
   /** The server may still hold objects that the last manifest dropped. */
   isCleanupPending: z.boolean().default(false),
+  /** The server's objects that a check or a restore found corrupt. The next backup replaces them. */
+  corruptHashes: z.array(z.string()).default([]),
 });
 
 export type CloudState = z.infer<typeof cloudStateSchema>;
@@ -44,6 +47,10 @@ const CLOUD_STATE_SETTING: Setting<CloudState | null> = {
   defaultValue: null,
 };
 
+function isSameAccount(account: CloudState['account'] | null, session: AccountSession): boolean {
+  return account?.serverUrl === session.serverUrl && account.accountId === session.accountId;
+}
+
 /** Returns the initial state for another account than the stored one, so nothing is uploaded to it. */
 export async function readCloudState(
   reader: SqlReader,
@@ -51,9 +58,7 @@ export async function readCloudState(
 ): Promise<CloudState> {
   const state = await readSetting(reader, CLOUD_STATE_SETTING);
   const { serverUrl, accountId, email } = session;
-  const isSameAccount =
-    state?.account.serverUrl === serverUrl && state.account.accountId === accountId;
-  return isSameAccount
+  return state !== null && isSameAccount(state.account, session)
     ? state
     : cloudStateSchema.parse({ account: { serverUrl, accountId, email } });
 }
@@ -76,6 +81,19 @@ export function updateCloudState(
     const state = await readCloudState(transaction, session);
     await writeCloudState(transaction, { ...state, ...getChanges(state) });
   });
+}
+
+/** Stores the corrupt objects that `error` names, if `session` belongs to this vault's account. */
+export async function recordCorruption(
+  vault: Vault,
+  session: AccountSession,
+  error: unknown,
+): Promise<void> {
+  if (!(error instanceof CorruptObjectsError)) return;
+  if (!isSameAccount(await readLastAccount(vault), session)) return;
+  await updateCloudState(vault, session, ({ corruptHashes }) => ({
+    corruptHashes: [...new Set([...corruptHashes, ...error.hashes])],
+  }));
 }
 
 /** Stores the hash of the server's manifest. If that is the pending backup, the backup has succeeded. */

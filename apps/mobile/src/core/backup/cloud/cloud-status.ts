@@ -13,7 +13,9 @@ export interface CloudStatus extends CloudState {
   readonly damagedDocumentCount: number;
   /** The stored backup still opens with the previous passphrase. */
   readonly isPassphrasePending: boolean;
-  /** The server holds the current state under the current passphrase. */
+  /** Some of the server's objects are known to be corrupt. */
+  readonly isCorrupt: boolean;
+  /** The server holds the current state, intact and under the current passphrase. */
   readonly isBackedUp: boolean;
   /** The server holds a manifest that this vault did not write and that the user has not overruled. */
   readonly hasConflict: boolean;
@@ -27,13 +29,15 @@ export async function readCloudStatus(
   const { remoteManifestHash, lastBackup } = state;
   const storedBackup = lastBackup?.manifestHash === remoteManifestHash ? lastBackup : null;
   const changeCount = await countChangesSince(reader, storedBackup?.revision ?? 0);
+  const isCorrupt = state.corruptHashes.length > 0;
   return {
     ...state,
     changeCount,
+    isCorrupt,
     lastBackupAt: storedBackup?.createdAt ?? null,
     damagedDocumentCount: storedBackup?.damagedDocumentCount ?? 0,
     isPassphrasePending: storedBackup !== null && storedBackup.keyVersion !== state.keyVersion,
-    isBackedUp: changeCount === 0 && storedBackup?.keyVersion === state.keyVersion,
+    isBackedUp: changeCount === 0 && !isCorrupt && storedBackup?.keyVersion === state.keyVersion,
     hasConflict:
       remoteManifestHash !== null &&
       storedBackup === null &&

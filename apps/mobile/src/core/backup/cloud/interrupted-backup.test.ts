@@ -1,15 +1,18 @@
 import { expect, test } from 'vitest';
 
-import { createCloudDevice, listTitles, recordRequests } from '../../../../test/backup-devices';
+import {
+  createCloudDevice,
+  listTitles,
+  recordRequests,
+  verifyCloudBackup,
+} from '../../../../test/backup-devices';
 import { expectConsistentBlobs } from '../../../../test/expect-atomic-operation';
 import { createFaultInjector } from '../../../../test/fault-injector';
 import { addTestDocument } from '../../../../test/test-documents';
 import { reopenVault } from '../../../../test/test-vault';
 import { purgeTrashedDocuments, trashDocuments } from '../../library/trash';
 import { BackupApiError } from '../../ports/backup-api';
-import { openBackupWithKey, verifyBackup } from '../backup-reader';
 import { queryDocumentBlobs } from '../snapshot-queries';
-import { openCloudSource } from './cloud-source';
 import { readCloudStatus } from './cloud-status';
 import { uploadBackup } from './upload-backup';
 
@@ -23,10 +26,8 @@ async function createChangedDevice() {
   return device;
 }
 
-async function listVerifiedCloudTitles({ ports, vault, session }) {
-  const source = await openCloudSource(ports, session);
-  const backup = await openBackupWithKey(ports.crypto, source, vault.getVaultKey());
-  await verifyBackup(backup);
+async function listVerifiedCloudTitles(device) {
+  const backup = await verifyCloudBackup(device);
   expect(backup.damagedDocumentCount).toBe(0);
   return backup.snapshot.documents.map((document) => document.title);
 }

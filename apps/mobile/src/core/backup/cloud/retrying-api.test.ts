@@ -17,9 +17,9 @@ const neverRespond = () => new Promise(() => undefined);
 const rejectWith = (code) => () => Promise.reject(new BackupApiError(code));
 
 /** Advances the clock until the request fails, and returns its error. */
-async function runUntilFailure(sendRequest, signal) {
+async function runUntilFailure(sendRequest, options) {
   const errors = [];
-  sendWithRetries(ports, { serverUrl: '', signal }, sendRequest).catch((error) =>
+  sendWithRetries(ports, { serverUrl: '', ...options }, sendRequest).catch((error) =>
     errors.push(error),
   );
   await flushTasks();
@@ -50,6 +50,11 @@ test('aborts a request after 30 seconds and retries it', async () => {
   expect(attempts[1].offsetMs).toBe(30_500);
 });
 
+test('extends the timeout in proportion to a large body', async () => {
+  await runUntilFailure(neverRespond, { bodyByteCount: 1_000_000 });
+  expect(attempts[1].offsetMs).toBe(60_500);
+});
+
 test('does not retry a refusal', async () => {
   await runUntilFailure(rejectWith('quotaExceeded'));
   expect(attempts).toHaveLength(1);
@@ -63,7 +68,7 @@ test('does not retry while offline', async () => {
 
 test('aborts the request when the caller aborts', async () => {
   const controller = new AbortController();
-  const failure = runUntilFailure(neverRespond, controller.signal);
+  const failure = runUntilFailure(neverRespond, { signal: controller.signal });
   controller.abort();
   expect(await failure).toBeInstanceOf(TransferAbortedError);
   expect(attempts.map((attempt) => attempt.signal.aborted)).toEqual([true]);

@@ -10,8 +10,8 @@ import { assertNotAborted, TransferAbortedError } from '../backup-errors';
 import type { AccountSession } from './account-session';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-/** Larger than any page. A large vault's snapshot gets one timeout for each such part of it. */
-const BYTE_COUNT_PER_TIMEOUT = 4_000_000;
+/** A larger body extends the timeout in proportion, so that four transfers succeed at 0.6 Mbit/s. */
+const BYTE_COUNT_PER_TIMEOUT = 500_000;
 const RETRY_DELAYS_MS = [500, 1500, 4000];
 
 interface RequestOptions {

@@ -86,8 +86,9 @@ export async function runSync(vault: Vault, store: SyncStore, signal: AbortSigna
     if (signal.aborted) return;
     store.setState({ error, session: store.getState().session ?? null });
     if (hasErrorCode(error, 'invalidToken')) {
-      store.setState({ session: null, account: null });
+      // The status line reads the secure store again when `session` changes.
       await deleteAccountSession(secureStore);
+      store.setState({ session: null, account: null });
     }
   }
 }

@@ -124,6 +124,14 @@ test('uploads again when the server has dropped an object before the manifest', 
   expect(await listCloudTitles(device)).toEqual(['Lease']);
 });
 
+test('uploads again the objects that the server lists but has lost', async () => {
+  const device = await createBackedUpDevice(['Lease']);
+  getAccount(device).objects.clear();
+  await addTestDocument(device.vault, { title: 'Passport' });
+  await backUpDevice(device);
+  expect(await listCloudTitles(device)).toEqual(['Lease', 'Passport']);
+});
+
 test('backs up again after the server has lost the backup', async () => {
   const device = await createBackedUpDevice(['Lease']);
   Object.assign(getAccount(device), { manifest: null, objects: new Map() });

@@ -32,15 +32,21 @@ async function readRemoteManifest({ vault, api }: UploadContext): Promise<Backup
   }
 }
 
-async function uploadChanges(context: UploadContext, status: CloudStatus): Promise<void> {
-  const { vault, api } = context;
+async function uploadChanges(
+  context: UploadContext,
+  status: CloudStatus,
+  attemptNumber: number,
+): Promise<void> {
+  const { vault, session, api } = context;
   const { passphraseSlot, keyVersion, lastBackup, remoteManifestHash: expectedHash } = status;
   if (passphraseSlot === null) throw new Error('passphraseSlot must be set before a backup');
   const remoteManifest = await readRemoteManifest(context);
-  // The server keeps every object that its manifest lists, so those need no request.
-  const listedHashes = new Set(remoteManifest?.objects.map((object) => object.hash));
+  // An intact server keeps every object that its manifest lists, so those need no request.
+  const mayLackObjects = status.isCorrupt || attemptNumber > 1;
+  const storedObjects = mayLackObjects ? [] : (remoteManifest?.objects ?? []);
+  const storedHashes = new Set(storedObjects.map((object) => object.hash));
+  const corruptHashes = new Set(status.corruptHashes);
   const generation = Math.max(remoteManifest?.generation ?? 0, lastBackup?.generation ?? 0) + 1;
-
   const limitUploads = pLimit(TRANSFER_CONCURRENCY);
 
   await runWithBackupContents(vault, async (contents) => {
@@ -52,7 +58,8 @@ async function uploadChanges(context: UploadContext, status: CloudStatus): Promi
       {
         phase: 'uploading',
         concurrency: TRANSFER_CONCURRENCY + PREFETCH_COUNT,
-        hasObject: async (hash) => listedHashes.has(hash) || api.hasObject(hash),
+        hasObject: async (hash) =>
+          !corruptHashes.has(hash) && (storedHashes.has(hash) || api.hasObject(hash)),
         writeObject: (hash, bytes) => limitUploads(() => api.putObject(hash, bytes, 'blob')),
       },
       context,
@@ -60,14 +67,18 @@ async function uploadChanges(context: UploadContext, status: CloudStatus): Promi
     const fields = { passphraseSlot, keyVersion, generation, expectedHash };
     await commitBackup(context, uploadedContents, fields);
   });
+  if (!status.isCorrupt) return;
+  await updateCloudState(vault, session, (state) => ({
+    corruptHashes: state.corruptHashes.filter((hash) => !corruptHashes.has(hash)),
+  }));
 }
 
-async function attemptBackup(context: UploadContext): Promise<UploadResult> {
+async function attemptBackup(context: UploadContext, attemptNumber: number): Promise<UploadResult> {
   const { vault, session, api } = context;
   await recordRemoteManifest(vault, session, (await api.getAccount()).manifestHash);
   const status = await readCloudStatus(vault.database, session);
   if (status.hasConflict) return 'conflict';
-  if (!status.isBackedUp) await uploadChanges(context, status);
+  if (!status.isBackedUp) await uploadChanges(context, status, attemptNumber);
   await deleteUnreferencedObjects(api);
   await updateCloudState(vault, session, () => ({ isCleanupPending: false }));
   return 'backedUp';
@@ -86,7 +97,7 @@ export async function uploadBackup(
   const context = { ...options, vault, session, api };
   for (let attemptNumber = 1; attemptNumber < MAX_ATTEMPT_COUNT; attemptNumber++) {
     try {
-      return await attemptBackup(context);
+      return await attemptBackup(context, attemptNumber);
     } catch (error) {
       // After manifestChanged, the next attempt finds either a conflict or this vault's own manifest.
       const canRetry =
@@ -95,5 +106,5 @@ export async function uploadBackup(
       if (!canRetry) throw error;
     }
   }
-  return attemptBackup(context);
+  return attemptBackup(context, MAX_ATTEMPT_COUNT);
 }

@@ -1,11 +1,12 @@
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 
-import { createCloudDevice } from '../../../test/backup-devices';
+import { activateTestVault, createFastKdfPorts } from '../../../test/test-access';
 import { addTestDocument } from '../../../test/test-documents';
 import { setDocumentsStarred } from '../library/document-actions';
 import { createFolder } from '../library/folders';
+import { getDatabasePath } from '../vault/vault-paths';
+import { computeLockedVaultLoss, computeRestoreLoss } from './restore-loss';
 import { decodeSnapshot } from './snapshot';
-import { computeRestoreLoss } from './snapshot-comparison';
 import { querySnapshotBytes } from './snapshot-queries';
 
 let vault;
@@ -15,7 +16,8 @@ let snapshot;
 const computeLoss = () => computeRestoreLoss(vault.database, snapshot);
 
 beforeEach(async () => {
-  ({ vault, documentIds } = await createCloudDevice(['Lease']));
+  vault = await activateTestVault(await createFastKdfPorts());
+  documentIds = [await addTestDocument(vault)];
   snapshot = decodeSnapshot(await querySnapshotBytes(vault.database));
 });
 
@@ -39,4 +41,32 @@ test('does not count a different OCR status', async () => {
     transaction.execute("UPDATE pages SET ocr_status = 'failed'"),
   );
   expect(await computeLoss()).toEqual({ documentCount: 0, editCount: 0 });
+});
+
+describe('a locked vault', () => {
+  let backup;
+
+  beforeEach(async () => {
+    backup = { snapshot, manifest: { vaultId: vault.id }, vaultKey: vault.getVaultKey() };
+    await addTestDocument(vault);
+    await vault.close();
+  });
+
+  test('is compared with its own backup', async () => {
+    expect(await computeLockedVaultLoss(vault.ports, backup)).toEqual({
+      documentCount: 1,
+      editCount: 0,
+    });
+  });
+
+  test('does not block the restore if its database is corrupt', async () => {
+    await vault.ports.fileStore.writeFile(
+      getDatabasePath(vault.directoryName),
+      new Uint8Array(4096),
+    );
+    expect(await computeLockedVaultLoss(vault.ports, backup)).toEqual({
+      documentCount: 0,
+      editCount: 0,
+    });
+  });
 });
