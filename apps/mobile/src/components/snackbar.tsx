@@ -7,18 +7,20 @@ import { hideSnackbar, useSnackbarStore } from '../state/snackbar-store';
 import { useAsyncAction } from '../state/use-async-action';
 import { Chip } from '../ui/chip';
 import { createStylesHook } from '../ui/create-styles-hook';
+import { useHasOpenSheet } from '../ui/sheet-host';
 import { Text } from '../ui/text';
 import { FLOATING_SHADOW, radii, sizes, spacing } from '../ui/theme';
-import { useBottomInset } from '../ui/use-insets';
+import { useBottomInset, useKeyboardHeight } from '../ui/use-insets';
 
 const VISIBLE_DURATION_MS = 6000;
 
-/** Renders the current `showSnackbar` message above the floating bar. */
+/** Renders the current `showSnackbar` message above the floating bar and the keyboard. */
 export function Snackbar(): ReactNode {
   const { t } = useTranslation();
   const { clock } = usePlatform();
   const styles = useStyles();
-  const bottom = useBottomInset() + sizes.floatingBar + spacing.md;
+  const bottom = Math.max(useBottomInset(), useKeyboardHeight()) + sizes.floatingBar + spacing.md;
+  const hasOpenSheet = useHasOpenSheet();
   const content = useSnackbarStore((state) => state.content);
   const undoAction = useAsyncAction(async () => {
     hideSnackbar();
@@ -31,9 +33,10 @@ export function Snackbar(): ReactNode {
     return clock.startTimer(hideSnackbar, VISIBLE_DURATION_MS);
   }, [clock, content]);
 
-  if (content === null) return null;
+  // A sheet's own action can fail with a message, but an Undo belongs to the screen behind it.
+  if (content === null || (hasOpenSheet && content.onUndo !== undefined)) return null;
   return (
-    <View style={[styles.container, { bottom }]}>
+    <View style={[styles.container, { bottom }, hasOpenSheet && styles.inert]}>
       <View role="status" style={styles.snackbar}>
         <Text variant="paragraph" numberOfLines={4} style={styles.message}>
           {content.message}
@@ -56,6 +59,7 @@ const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  inert: { pointerEvents: 'none' },
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',

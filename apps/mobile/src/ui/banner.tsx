@@ -5,6 +5,7 @@ import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { TextButton, type Action } from './text-button';
 import { radii, sizes, spacing, useColors, type Tone } from './theme';
+import { useAnnouncement } from './use-announcement';
 
 interface BannerProps {
   readonly icon: IconName;
@@ -14,6 +15,7 @@ interface BannerProps {
 }
 
 export function Banner({ icon, message, tone = 'warning', action }: BannerProps): ReactNode {
+  useAnnouncement(tone === 'danger' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: useColors()[`${tone}Tint`] }]}>
       <Icon name={icon} size={18} color={tone} />

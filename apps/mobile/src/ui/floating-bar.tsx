@@ -1,5 +1,5 @@
 import { useId, type ReactNode } from 'react';
-import { StyleSheet, View, type Role } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { createStylesHook } from './create-styles-hook';
@@ -9,12 +9,21 @@ import { FLOATING_SHADOW, radii, sizes, spacing, useColors, type ColorName } fro
 import { Touchable, type TouchableProps } from './touchable';
 import { useBottomInset } from './use-insets';
 
+/** The largest scale at which a label fits in `sizes.floatingBar`. */
+const MAX_LABEL_FONT_SCALE = 2;
+
+/** VoiceOver announces tabs only inside a view with the tab bar trait, which no ARIA role sets. */
+const ROLE_PROPS = {
+  tablist: Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' },
+  toolbar: { role: 'toolbar' },
+} satisfies Record<string, ViewProps>;
+
 interface FloatingBarProps {
   /** `FloatingBarItem` elements. */
   readonly children: ReactNode;
   /** A button beside the capsule. */
   readonly accessory?: ReactNode;
-  readonly role?: Role;
+  readonly role?: keyof typeof ROLE_PROPS;
 }
 
 /** The capsule at the bottom of a screen: the tab bar, or a screen's actions. */
@@ -40,7 +49,7 @@ export function FloatingBar({
         </Svg>
       </View>
       <View style={styles.row}>
-        <View role={role} style={styles.capsule}>
+        <View {...ROLE_PROPS[role]} collapsable={false} style={styles.capsule}>
           {children}
         </View>
         {accessory}
@@ -69,6 +78,7 @@ export function FloatingBarItem({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
       >
         {label}
       </Text>

@@ -7,7 +7,12 @@ import { IconButton } from './icon-button';
 import { Text } from './text';
 import { sizes, spacing } from './theme';
 
-const MAX_FONT_SCALE_FOR_BACK_LABEL = 1.3;
+/** Above this scale the bar saves width: the title stops growing, and the back button has no label. */
+const MAX_REGULAR_FONT_SCALE = 1.3;
+
+function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
+}
 
 interface NavigationBarProps {
   readonly title?: string;
@@ -17,21 +22,23 @@ interface NavigationBarProps {
 
 /** The bar at the top of a pushed screen or a sheet. */
 export function NavigationBar({ title, leading, trailing }: NavigationBarProps): ReactNode {
+  const sideStyle = [styles.side, useHasLargeText() && styles.narrowSide];
   return (
     <View style={styles.bar}>
-      <View style={styles.side}>{leading}</View>
+      <View style={sideStyle}>{leading}</View>
       {title !== undefined && (
         <Text
           role="heading"
           variant="sheetTitle"
           align="center"
           numberOfLines={2}
+          maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
           style={styles.title}
         >
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
   );
 }
@@ -44,8 +51,8 @@ interface BackButtonProps {
 
 export function BackButton({ onPress, label }: BackButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
-  if (label === undefined || fontScale > MAX_FONT_SCALE_FOR_BACK_LABEL)
+  const hasLargeText = useHasLargeText();
+  if (label === undefined || hasLargeText)
     return <IconButton icon="chevron-back" label={t('back')} onPress={onPress} />;
   return (
     <Button
@@ -75,6 +82,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   side: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, minWidth: 78 },
+  narrowSide: { minWidth: sizes.touchTarget },
   trailing: { justifyContent: 'flex-end' },
   title: { flex: 1 },
   backButton: { paddingLeft: 10 },

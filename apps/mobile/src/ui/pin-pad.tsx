@@ -15,6 +15,9 @@ const DIGIT_ROWS = [
   ['7', '8', '9'],
 ];
 
+/** The largest scale at which a digit fits in a compact key. */
+const MAX_DIGIT_FONT_SCALE = 1.75;
+
 export interface IconKey extends Action {
   readonly icon: IconName;
 }
@@ -48,7 +51,9 @@ export function PinPad({
         onPress={() => onDigit(digit)}
         style={[keyStyle, styles.digitKey]}
       >
-        <Text style={styles.digit}>{digit}</Text>
+        <Text maxFontSizeMultiplier={MAX_DIGIT_FONT_SCALE} style={styles.digit}>
+          {digit}
+        </Text>
       </Touchable>
     );
   }

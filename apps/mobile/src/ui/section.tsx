@@ -48,14 +48,17 @@ export function LabeledGroup({ label, footnote, children }: LabeledGroupProps): 
 }
 
 const styles = StyleSheet.create({
+  // The action wraps below the title when both do not fit, as with large text.
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.md,
+    columnGap: spacing.md,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   group: { gap: 6 },
   label: { paddingHorizontal: 14, paddingTop: spacing.xs },
   footnote: { paddingHorizontal: 14 },

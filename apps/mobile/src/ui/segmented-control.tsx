@@ -34,7 +34,13 @@ export function SegmentedControl<Value>({
             style={styles.target}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
-              <Text variant="chip" color={isSelected ? 'primary' : 'body'} align="center">
+              <Text
+                variant="chip"
+                color={isSelected ? 'primary' : 'body'}
+                align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {option.label}
               </Text>
             </View>

@@ -15,8 +15,14 @@ import { StyleSheet, View } from 'react-native';
 const OpenSheetIdsContext = createContext<readonly string[]>([]);
 const SetOpenSheetIdsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
 
+interface SheetHostProps {
+  readonly children: ReactNode;
+  /** Rendered above the sheets. */
+  readonly overlay?: ReactNode;
+}
+
 /** Renders the sheets of `children` above them. */
-export function SheetHost({ children }: { readonly children: ReactNode }): ReactNode {
+export function SheetHost({ children, overlay }: SheetHostProps): ReactNode {
   const [openSheetIds, setOpenSheetIds] = useState<string[]>([]);
   const isCovered = openSheetIds.length > 0;
   return (
@@ -32,9 +38,14 @@ export function SheetHost({ children }: { readonly children: ReactNode }): React
             {children}
           </View>
         </PortalProvider>
+        {overlay}
       </OpenSheetIdsContext>
     </SetOpenSheetIdsContext>
   );
+}
+
+export function useHasOpenSheet(): boolean {
+  return use(OpenSheetIdsContext).length > 0;
 }
 
 /** Registers a sheet with the nearest `SheetHost` while `isOpen`, and reports whether another covers it. */

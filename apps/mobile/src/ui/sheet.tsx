@@ -1,8 +1,7 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import BottomSheet from '@gorhom/bottom-sheet';
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId, useRef, useState, type ReactNode } from 'react';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   interpolate,
@@ -13,11 +12,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from './create-styles-hook';
 import { CloseButton, NavigationBar } from './navigation-bar';
+import { SheetContent } from './sheet-content';
 import { useSheetRegistration } from './sheet-host';
 import { Text } from './text';
 import { durationsMs, PaletteContext, radii, sizes, spacing, usePaletteName } from './theme';
 import { useBackHandler } from './use-back-handler';
-import { useBottomInset } from './use-insets';
+import { useKeyboardHeight } from './use-insets';
 
 const ANIMATION_CONFIG = { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) };
 const BACKDROP_OPACITY = 0.45;
@@ -51,11 +51,7 @@ function SheetSurface({
 }: SheetProps): ReactNode {
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-  const bottomPadding = useBottomInset() + spacing.sm;
-  const [footerHeight, setFooterHeight] = useState(0);
-  // Above the keyboard, a pinned footer could cover the focused field.
-  const isFooterPinned = footer !== undefined && keyboardHeight === 0;
+  const keyboardHeight = useKeyboardHeight();
   const animatedIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
@@ -70,10 +66,21 @@ function SheetSurface({
     if (!isOpen) sheetRef.current?.close();
   }, [isOpen]);
 
+  const header =
+    variant === 'form' ? (
+      <NavigationBar
+        title={title}
+        leading={<CloseButton onPress={requestClose} />}
+        trailing={action}
+      />
+    ) : (
+      <View style={styles.handle} />
+    );
   return (
     <View
+      // A flattened view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       role="dialog"
-      aria-modal={isOpen && !isCovered}
       aria-hidden={!isOpen || isCovered}
       aria-label={title}
       onAccessibilityEscape={requestClose}
@@ -87,6 +94,7 @@ function SheetSurface({
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.column}>
+        <View style={[styles.keyboardBackground, { height: keyboardHeight }]} />
         <BottomSheet
           ref={sheetRef}
           accessible={false}
@@ -103,46 +111,14 @@ function SheetSurface({
           style={styles.sheet}
           onClose={requestClose}
         >
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
-            <View style={styles.header}>
-              {variant === 'form' ? (
-                <NavigationBar
-                  title={title}
-                  leading={<CloseButton onPress={requestClose} />}
-                  trailing={action}
-                />
-              ) : (
-                <View style={styles.handle} />
-              )}
-            </View>
-            <View
-              style={[
-                styles.content,
-                { paddingBottom: isFooterPinned ? footerHeight : bottomPadding },
-              ]}
-            >
-              {variant === 'prompt' && (
-                <Text role="heading" variant="section" style={styles.promptTitle}>
-                  {title}
-                </Text>
-              )}
-              {children}
-              {!isFooterPinned && footer}
-            </View>
-          </BottomSheetScrollView>
-          {isFooterPinned && (
-            // The sheet takes its height from the scrolled content, so the footer overlaps its padding.
-            <View
-              onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
-              style={[
-                styles.content,
-                styles.footer,
-                { marginTop: -footerHeight, paddingBottom: bottomPadding },
-              ]}
-            >
-              {footer}
-            </View>
-          )}
+          <SheetContent header={<View style={styles.header}>{header}</View>} footer={footer}>
+            {variant === 'prompt' && (
+              <Text role="heading" variant="section" style={styles.promptTitle}>
+                {title}
+              </Text>
+            )}
+            {children}
+          </SheetContent>
         </BottomSheet>
       </View>
     </View>
@@ -191,6 +167,7 @@ const useStyles = createStylesHook((colors) => ({
     maxWidth: sizes.maxContentWidth,
     pointerEvents: 'box-none',
   },
+  keyboardBackground: { marginTop: 'auto', backgroundColor: colors.sheet },
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
@@ -208,7 +185,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.controlOutline,
     opacity: 0.5,
   },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-  footer: { paddingTop: spacing.md, backgroundColor: colors.sheet },
   promptTitle: { paddingHorizontal: spacing.xs },
 }));

@@ -2,6 +2,7 @@ import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { createStylesHook } from './create-styles-hook';
+import { FieldError } from './field-error';
 import { Text } from './text';
 import { sizes, spacing, typography, useColors } from './theme';
 
@@ -54,11 +55,7 @@ export function TextField({
         </View>
         {trailing}
       </View>
-      {Boolean(error) && (
-        <Text role="alert" variant="secondary" color="danger">
-          {error}
-        </Text>
-      )}
+      {error ? <FieldError message={error} /> : null}
       {children}
     </View>
   );

@@ -3,6 +3,9 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 
 import { typography, useColors, type ColorName } from './theme';
 
+/** The largest body text of iOS. The systems scale titles less than body text, so that words still fit. */
+const MAX_SCALED_FONT_SIZE = 53;
+
 interface TextProps extends NativeTextProps {
   readonly variant?: keyof typeof typography;
   readonly color?: ColorName;
@@ -19,6 +22,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
       {...props}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
     />

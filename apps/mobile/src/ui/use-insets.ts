@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from './theme';
@@ -9,6 +10,11 @@ const INSET_OVERLAP = Platform.OS === 'ios' ? 10 : 0;
 /** Returns the distance from the bottom of the screen to the lowest control. */
 export function useBottomInset(): number {
   return Math.max(useSafeAreaInsets().bottom - INSET_OVERLAP, spacing.md);
+}
+
+/** Returns 0 while the keyboard is hidden. */
+export function useKeyboardHeight(): number {
+  return useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
 }
 
 /** Returns the content padding of a scroll view or list that fills a `Screen`. */
