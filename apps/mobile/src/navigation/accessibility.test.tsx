@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { listControlViolations } from '../../test/control-audit';
 import { createTestDevice, renderRoute } from '../../test/render-route';
@@ -52,6 +52,8 @@ test.each([
   async (_title, routeName, getParams, loadedText) => {
     await renderRoute(device, routeName, getParams());
     await screen.findAllByText(loadedText);
+    // FlashList finishes loading in the next frame.
+    await act(() => new Promise(requestAnimationFrame));
 
     expect(listControlViolations()).toEqual([]);
   },

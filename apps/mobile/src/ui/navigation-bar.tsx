@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from './button';
 import { IconButton } from './icon-button';
-import { Text } from './text';
+import { MaxFontScaleContext, Text } from './text';
 import { sizes, spacing } from './theme';
 
-/** Above this scale the bar saves width: the title stops growing, and the back button has no label. */
+/** Above this scale the bar saves width: its text stops growing, and the back button has no label. */
 const MAX_REGULAR_FONT_SCALE = 1.3;
 
 function useHasLargeText(): boolean {
@@ -24,22 +24,23 @@ interface NavigationBarProps {
 export function NavigationBar({ title, leading, trailing }: NavigationBarProps): ReactNode {
   const sideStyle = [styles.side, useHasLargeText() && styles.narrowSide];
   return (
-    <View style={styles.bar}>
-      <View style={sideStyle}>{leading}</View>
-      {title !== undefined && (
-        <Text
-          role="heading"
-          variant="sheetTitle"
-          align="center"
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_REGULAR_FONT_SCALE}
-          style={styles.title}
-        >
-          {title}
-        </Text>
-      )}
-      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
-    </View>
+    <MaxFontScaleContext value={MAX_REGULAR_FONT_SCALE}>
+      <View style={styles.bar}>
+        <View style={sideStyle}>{leading}</View>
+        {title !== undefined && (
+          <Text
+            role="heading"
+            variant="sheetTitle"
+            align="center"
+            numberOfLines={2}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+        )}
+        <View style={[sideStyle, styles.trailing]}>{trailing}</View>
+      </View>
+    </MaxFontScaleContext>
   );
 }
 

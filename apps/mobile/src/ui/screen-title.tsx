@@ -27,7 +27,7 @@ export function ScreenTitle({
         <Text role="heading" variant="screenTitle" numberOfLines={3} style={styles.title}>
           {title}
         </Text>
-        {actions}
+        {Boolean(actions) && <View style={styles.actions}>{actions}</View>}
       </View>
       {typeof subtitle === 'string' ? (
         <Text variant="secondary" color="secondary">
@@ -43,11 +43,15 @@ export function ScreenTitle({
 const styles = StyleSheet.create({
   container: { gap: 2, paddingLeft: spacing.xs },
   topLevel: { paddingTop: spacing.md },
+  // The actions wrap below the title when both do not fit, as with large text.
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: sizes.touchTarget,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
