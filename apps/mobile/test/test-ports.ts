@@ -49,14 +49,24 @@ export interface TestPorts extends Ports {
   readonly wakeLock: ReturnType<typeof createFakeWakeLock>;
 }
 
-/** Creates one simulated device: real crypto, SQLite files and Skia, and a fake for each OS service. */
-export async function createTestPorts(
-  rootDirectory = createTemporaryDirectory(),
-): Promise<TestPorts> {
-  return assembleTestPorts(rootDirectory, await loadNodeSkia());
+/**
+ * Creates one simulated device: real crypto, SQLite files and Skia, and a fake for each OS service.
+ * Without `rootDirectory` the files are temporary, and writes skip fsync, which no test can observe.
+ */
+export async function createTestPorts(rootDirectory?: string): Promise<TestPorts> {
+  const isDurable = rootDirectory !== undefined;
+  return assembleTestPorts(
+    rootDirectory ?? createTemporaryDirectory(),
+    await loadNodeSkia(),
+    isDurable,
+  );
 }
 
-export function assembleTestPorts(rootDirectory: string, skia: Ports['skia']): TestPorts {
+export function assembleTestPorts(
+  rootDirectory: string,
+  skia: Ports['skia'],
+  isDurable = true,
+): TestPorts {
   const temporaryFileStore = createFakeTemporaryFileStore();
   return {
     appLifecycle: createFakeAppLifecycle(),
@@ -66,9 +76,9 @@ export function assembleTestPorts(rootDirectory: string, skia: Ports['skia']): T
     clipboard: createFakeClipboard(),
     clock: createFakeClock(),
     crypto: webcrypto,
-    database: createNodeDatabase(rootDirectory),
+    database: createNodeDatabase(rootDirectory, isDurable),
     filePicker: createFakeFilePicker(temporaryFileStore),
-    fileStore: createNodeFileStore(rootDirectory),
+    fileStore: createNodeFileStore(rootDirectory, isDurable),
     haptics: createFakeHaptics(),
     heicConverter: createLibheifHeicConverter(
       skia,

@@ -12,7 +12,8 @@ export interface NodeFileStore extends FileStore {
   freeByteCount: number;
 }
 
-export function createNodeFileStore(rootDirectory: string): NodeFileStore {
+/** Unless `isDurable`, writes skip fsync. */
+export function createNodeFileStore(rootDirectory: string, isDurable = true): NodeFileStore {
   const resolvePath = (path: string): string => join(rootDirectory, path);
   const getByteCount = (path: string): number | null =>
     statSync(resolvePath(path), { throwIfNoEntry: false })?.size ?? null;
@@ -23,7 +24,7 @@ export function createNodeFileStore(rootDirectory: string): NodeFileStore {
     readFile: async (path) => (getByteCount(path) === null ? null : readFile(resolvePath(path))),
     async writeFile(path, bytes) {
       await mkdir(dirname(resolvePath(path)), { recursive: true });
-      await writeFile(resolvePath(path), bytes, { flush: true });
+      await writeFile(resolvePath(path), bytes, { flush: isDurable });
     },
     renameFile: (sourcePath, targetPath) =>
       rename(resolvePath(sourcePath), resolvePath(targetPath)),
