@@ -144,8 +144,8 @@ body {
   }
 }
 
-/* Stays legible on light screens and on the camera, which is always dark. */
-.status-bar.indicators {
-  color: #fff;
-  mix-blend-mode: difference;
+/* The camera is dark in both color schemes. */
+.phone:has([aria-label='Import photos']:not([aria-hidden='true'] *, [role='dialog'] *))
+  .status-bar {
+  color: #f2efea;
 }

@@ -14,16 +14,13 @@ export function StatusBar({ clock, onPress }: StatusBarProps): ReactNode {
   usePolling();
   const height = getPhoneInsets(useWindowDimensions().width).top;
   return (
-    <>
-      <div className="status-bar indicators" style={{ height }}>
-        <time>
-          {new Date(clock.getEpochMs()).toLocaleTimeString('en-GB', { timeStyle: 'short' })}
-        </time>
-        <span className="battery" />
-      </div>
-      <div className="status-bar" style={{ height }}>
-        <button type="button" aria-label="Preview controls" onClick={onPress} />
-      </div>
-    </>
+    <div className="status-bar" style={{ height }}>
+      <time>
+        {new Date(clock.getEpochMs()).toLocaleTimeString('en-GB', { timeStyle: 'short' })}
+      </time>
+      <span className="battery" />
+
+      <button type="button" aria-label="Preview controls" onClick={onPress} />
+    </div>
   );
 }

@@ -3,6 +3,7 @@ import type { Database } from '@paperlatch/mobile/src/core/ports/database';
 import { getSqlCipherKeySql } from '@paperlatch/mobile/test/wasm/sqlcipher-key';
 
 import type { BrowserFileStore } from './browser-file-store';
+import { openChunkedFile } from './chunked-file';
 
 /** Defined by `vendor/sqlite3.js`, which Metro cannot bundle. */
 declare function sqlite3InitModule(): Promise<Sqlite3Static>;
@@ -39,9 +40,12 @@ export async function createBrowserDatabase(fileStore: BrowserFileStore): Promis
   return {
     async openConnection(path, keyHex) {
       const fileName = `/${encodeURIComponent(path).replaceAll('%', '_')}`;
-      const storedBytes = await fileStore.readFile(path);
+      const { storedBytes, saveBytes } = await openChunkedFile(fileStore, path);
       // One byte makes SQLite treat the file as empty, and replaces a deleted database's copy.
-      sqlite.capi.sqlite3_js_posix_create_file(fileName, storedBytes ?? new Uint8Array(1));
+      sqlite.capi.sqlite3_js_posix_create_file(
+        fileName,
+        storedBytes.length > 0 ? storedBytes : new Uint8Array(1),
+      );
       const database = new sqlite.oo1.DB(fileName, 'c', CIPHER_VFS);
       database.exec(getSqlCipherKeySql(keyHex));
       return {
@@ -50,7 +54,7 @@ export async function createBrowserDatabase(fileStore: BrowserFileStore): Promis
           if (isCommit && fileStore.freeByteCount === 0)
             throw new Error('database or disk is full');
           database.exec(sql);
-          if (isCommit) await fileStore.writeFile(path, readEncryptedFile(sqlite, fileName));
+          if (isCommit) await saveBytes(readEncryptedFile(sqlite, fileName));
         },
         executeStatement: async (sql, parameters) =>
           database.selectObjects(sql, parameters.length === 0 ? undefined : [...parameters]),

@@ -7,6 +7,8 @@ export const DEFAULT_FREE_BYTE_COUNT = 32_000_000_000;
 export interface BrowserFileStore extends FileStore {
   /** The reported free space. A larger write fails. */
   freeByteCount: number;
+  /** Writes every file or none. */
+  writeFiles(files: readonly { path: string; bytes: Uint8Array }[]): Promise<void>;
   listFilePaths(): Promise<string[]>;
   deleteAllFiles(): Promise<void>;
 }
@@ -30,6 +32,10 @@ export async function createBrowserFileStore(): Promise<BrowserFileStore> {
     async writeFile(path, bytes) {
       if (bytes.length > fileStore.freeByteCount) throw new Error(`No space left to write ${path}`);
       await database.put('files', bytes, path);
+    },
+    async writeFiles(files) {
+      const { store, done } = database.transaction('files', 'readwrite');
+      await Promise.all([...files.map(({ path, bytes }) => store.put(bytes, path)), done]);
     },
     async renameFile(sourcePath, targetPath) {
       const { store, done } = database.transaction('files', 'readwrite');
