@@ -55,7 +55,7 @@ export function DataLossSheet({
           <ListRow
             leading={<IconTile icon="download-outline" />}
             title={t('saveFileFirst')}
-            subtitle={t('saveFileFirstSummary')}
+            subtitle={t(`${side}.saveFileFirstSummary`)}
             hasChevron
             onPress={() => {
               onClose();

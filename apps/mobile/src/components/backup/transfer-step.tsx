@@ -32,9 +32,9 @@ export function TransferStep<Result>({
   children,
 }: TransferStepProps<Result>): ReactNode {
   const { t } = useTranslation(['backup', 'common']);
-  const { haptics } = usePlatform();
+  const { haptics, wakeLock } = usePlatform();
   const { query, progress } = useTransfer(async (options) => {
-    const result = await runTransfer(options);
+    const result = await wakeLock.runWithLock(() => runTransfer(options));
     haptics.playFeedback('success');
     return result;
   });

@@ -88,6 +88,12 @@ describe('auto backup', () => {
     expect(getSyncJob(vault).store.getState()).toMatchObject({ isBackingUp: false, error: null });
   });
 
+  test('lets the screen time out', async () => {
+    const { ports, vault } = await createCloudDevice(['Lease']);
+    await Promise.race([stallUploads(ports), startAutoBackup(vault)]);
+    expect(ports.wakeLock.holderCount).toBe(0);
+  });
+
   test('does not run while it is disabled', async () => {
     const { vault, session } = await createCloudDevice(['Lease']);
     await setAutoBackupEnabled(vault, session, false);
@@ -136,6 +142,12 @@ describe('a requested backup', () => {
     ports.network.setConnectionType('cellular');
     await requestBackup(vault, session);
     expect(await readStatusAfterSync(vault)).toBe('backedUp');
+  });
+
+  test('holds the wake lock while it uploads', async () => {
+    const { ports, vault, session } = await createCloudDevice(['Lease']);
+    await Promise.all([stallUploads(ports), requestBackup(vault, session)]);
+    expect(ports.wakeLock.holderCount).toBe(1);
   });
 
   test('resumes after a lock, even with auto backup disabled', async () => {

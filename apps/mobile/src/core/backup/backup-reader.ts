@@ -17,6 +17,7 @@ import {
   type DocumentBlob,
   type Snapshot,
 } from './snapshot';
+import { decompressSnapshot } from './snapshot-compression';
 import { transferBlobs, type TransferOptions } from './transfer';
 
 /** A backup file or the cloud backup. Nothing in it is authenticated yet. */
@@ -66,7 +67,7 @@ export async function openBackupWithKey(
   }
   const snapshotCiphertext = await source.readObject(snapshotObject, signal);
   const snapshot = decodeSnapshot(
-    await decryptObject('snapshot', snapshotHash, snapshotCiphertext),
+    decompressSnapshot(await decryptObject('snapshot', snapshotHash, snapshotCiphertext)),
   );
   const listedHashes = new Set(manifest.objects.map((object) => object.hash));
   const referencedBlobs = listDocumentBlobs(snapshot);

@@ -1,4 +1,4 @@
-import { MAX_OBJECT_BYTE_COUNT, MAX_OBJECT_COUNT } from '@paperlatch/backup-protocol';
+import { MAX_OBJECT_COUNT } from '@paperlatch/backup-protocol';
 
 import { computeSha256 } from '../crypto/sha256';
 import { readDocumentCounts } from '../library/document-counts';
@@ -9,6 +9,7 @@ import { BackupTooLargeError } from './backup-errors';
 import { readRevision } from './change-log';
 import { encryptManifest, type BackupManifest } from './manifest';
 import { countOwningDocuments, type DocumentBlob } from './snapshot';
+import { compressSnapshot } from './snapshot-compression';
 import { queryDocumentBlobs, querySnapshotBytes } from './snapshot-queries';
 import { transferBlobs, type TransferOptions, type TransferPhase } from './transfer';
 
@@ -40,10 +41,8 @@ export async function encryptSnapshot(
   vault: Vault,
   snapshotBytes: Uint8Array,
 ): Promise<EncryptedSnapshot> {
-  const bytes = await vault.blobs.cipher.encryptBlob('snapshot', snapshotBytes);
-  if (bytes.length > MAX_OBJECT_BYTE_COUNT) {
-    throw new BackupTooLargeError('snapshotByteCount', MAX_OBJECT_BYTE_COUNT, bytes.length);
-  }
+  const compressedBytes = compressSnapshot(vault.ports.zlib, snapshotBytes);
+  const bytes = await vault.blobs.cipher.encryptBlob('snapshot', compressedBytes);
   return { bytes, hash: await computeSha256(vault.ports.crypto, bytes) };
 }
 

@@ -80,7 +80,7 @@ export function AccountOptions({ session, status }: AccountOptionsProps): ReactN
       <ConfirmationSheet
         isOpen={openSheet === 'delete'}
         title={t('deleteTitle', { email: session.email })}
-        message={t('deleteMessage')}
+        message={t(status.hasConflict ? 'deleteConflictMessage' : 'deleteMessage')}
         confirmLabel={t('deleteConfirm')}
         isBusy={deleteAction.isPending}
         onConfirm={deleteAction.run}

@@ -67,7 +67,9 @@ async function synchronizeAccount(
   if (!isRequested || hasErrorCode(store.getState().error, 'unreachable'))
     await refreshAccount(context);
   if (!isDue) return;
-  await runBackup(context);
+  // Only a backup that the user started may keep an unattended phone from locking.
+  if (isRequested) await vault.ports.wakeLock.runWithLock(() => runBackup(context));
+  else await runBackup(context);
   await refreshAccount(context);
   // A repair reads the whole vault, which is too costly to follow every automatic backup.
   if (isRequested) await repairBlobs(vault, session, signal);
