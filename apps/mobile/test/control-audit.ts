@@ -58,10 +58,6 @@ function listViolations(control: Element): string[] {
   return violations.map((violation) => `Control "${label}" has ${violation}`);
 }
 
-export function listControlLabels(): string[] {
-  return screen.root.findAll(isControl).map(getLabel);
-}
-
 /** Describes each rendered control that lacks a role, a label or a large enough touch target. */
 export function listControlViolations(): string[] {
   return screen.root.findAll(isControl).flatMap(listViolations);
