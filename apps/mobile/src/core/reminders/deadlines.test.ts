@@ -4,6 +4,7 @@ import { expectAtomicOperation } from '../../../test/expect-atomic-operation';
 import { addTestDocument } from '../../../test/test-documents';
 import { createTestPorts } from '../../../test/test-ports';
 import { createTestVault } from '../../../test/test-vault';
+import { updateDocumentDetails } from '../documents/document-repository';
 import { trashDocuments } from '../library/trash';
 import type { Vault } from '../vault/vault';
 import {
@@ -36,6 +37,11 @@ async function addOverdueDeadline(vault = testVault) {
     leadDays: [7],
   });
   return (await listAllDeadlines(vault))[0]!;
+}
+
+async function setExpiryDates(documentId: string, ...expiryDates: (string | null)[]) {
+  for (const expiryDate of expiryDates)
+    await updateDocumentDetails(testVault, documentId, { expiryDate });
 }
 
 test('lists overdue dates and those within 30 days as expiring', async () => {
@@ -97,6 +103,76 @@ test('lists the deadline again after the dismissal is undone', async () => {
   await undoDismissal();
 
   expect(await listAllDeadlines()).toEqual([deadline]);
+});
+
+test('lists a dismissed reminder again after its date is changed', async () => {
+  const deadline = await addOverdueDeadline();
+  const documentId = deadline.document.id;
+  const { id, kind, leadDays } = (await listReminders(testVault.database, documentId))[0]!;
+  await dismissDeadline(testVault, deadline);
+
+  await saveReminder(testVault, {
+    documentId,
+    reminderId: id,
+    kind,
+    leadDays,
+    targetDate: '2027-03-01',
+  });
+
+  expect(await listAllDeadlines()).toMatchObject([{ date: '2027-03-01', kind: 'renewal' }]);
+});
+
+test('reopens a dismissed reminder when the expiry date changes', async () => {
+  const deadline = await addOverdueDeadline();
+  await dismissDeadline(testVault, deadline);
+
+  await setExpiryDates(deadline.document.id, '2028-01-03');
+
+  expect(await listReminders(testVault.database, deadline.document.id)).toMatchObject([
+    { targetDate: '2028-01-03', isDone: false },
+  ]);
+});
+
+test('discards a dismissal when the expiry date changes', async () => {
+  const documentId = await addTestDocument(testVault, { expiryDate: '2027-01-03' });
+  await dismissDeadline(testVault, (await listAllDeadlines())[0]!);
+
+  await setExpiryDates(documentId, '2028-01-03', '2027-01-03');
+
+  expect(await listAllDeadlines()).toMatchObject([{ date: '2027-01-03' }]);
+});
+
+test('keeps a dismissal when another field changes', async () => {
+  const deadline = await addOverdueDeadline();
+  await dismissDeadline(testVault, deadline);
+
+  await updateDocumentDetails(testVault, deadline.document.id, { title: 'Old permit' });
+
+  expect(await listAllDeadlines()).toEqual([]);
+});
+
+test('moves a renewal reminder that was saved before its date became the expiry date', async () => {
+  const documentId = await addTestDocument(testVault);
+  await saveReminder(testVault, {
+    documentId,
+    kind: 'renewal',
+    targetDate: '2027-06-01',
+    leadDays: [7],
+  });
+
+  await setExpiryDates(documentId, '2027-06-01', '2028-06-01');
+
+  expect(await listAllDeadlines()).toMatchObject([{ date: '2028-06-01' }]);
+});
+
+test('keeps the date of a reminder that was renewed after the expiry date was cleared', async () => {
+  const deadline = await addOverdueDeadline();
+  await setExpiryDates(deadline.document.id, null);
+  await renewDeadline(testVault, deadline, '2027-06-01');
+
+  await setExpiryDates(deadline.document.id, '2030-01-01');
+
+  expect(await listAllDeadlines()).toMatchObject([{ date: '2027-06-01' }, { date: '2030-01-01' }]);
 });
 
 test('renews atomically', async () => {

@@ -75,8 +75,11 @@ export function renewDeadline(
       [vault.ports.clock.getEpochMs(), ...parameters],
     );
     await transaction.execute(
-      'UPDATE reminders SET target_date = ? WHERE document_id = ? AND target_date = ? AND is_done = 0',
-      parameters,
+      `UPDATE reminders
+       SET follows_expiry_date = ? IS (SELECT expiry_date FROM documents WHERE documents.id = document_id),
+         target_date = ?
+       WHERE document_id = ? AND target_date = ? AND is_done = 0`,
+      [newDate, ...parameters],
     );
   });
 }
