@@ -14,6 +14,8 @@ export const DOCUMENT_SUMMARY_COLUMNS_SQL = `
   (SELECT count(*) FROM pages WHERE pages.document_id = documents.id) AS pageCount,
   (SELECT hash FROM pages JOIN page_blobs ON page_id = pages.id AND page_blobs.kind = 'thumbnail'
    WHERE pages.document_id = documents.id ORDER BY page_index LIMIT 1) AS thumbnailHash,
+  coalesce((SELECT 1.0 * width / height FROM pages
+            WHERE pages.document_id = documents.id ORDER BY page_index LIMIT 1), 1) AS thumbnailAspectRatio,
   -- The alphabetical order done < failed < pending is also the order of precedence.
   (SELECT coalesce(max(ocr_status), 'done') FROM pages
    WHERE pages.document_id = documents.id) AS ocrStatus`;
@@ -31,5 +33,6 @@ export const documentSummarySchema = z.object({
   deletedAt: z.number().nullable(),
   pageCount: z.number(),
   thumbnailHash: z.string().nullable(),
+  thumbnailAspectRatio: z.number(),
   ocrStatus: ocrStatusSchema,
 }) satisfies z.ZodType<DocumentSummary>;

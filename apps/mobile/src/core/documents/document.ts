@@ -47,6 +47,8 @@ export interface Document extends DocumentDetails {
   readonly pageCount: number;
   /** The first page's thumbnail blob. */
   readonly thumbnailHash: string | null;
+  /** The first page's width divided by its height. */
+  readonly thumbnailAspectRatio: number;
   /** `pending` if any page is pending, otherwise `failed` if any page failed. */
   readonly ocrStatus: OcrStatus;
 }

@@ -13,15 +13,22 @@ import { Text } from '../../ui/text';
 import { radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
-const TILE_WIDTH = 112;
+const THUMBNAIL_HEIGHT = 132;
+const MIN_TILE_WIDTH = 112;
+/** Fits an ID card. */
+const MAX_TILE_WIDTH = 212;
 const TILE_MARGIN = 5;
 
 function StarredTile({ document }: { readonly document: DocumentSummary }): ReactNode {
   const { t } = useTranslation(['library', 'common']);
   const navigation = useNavigation();
   const today = useToday();
-  const width = TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale);
-  const { id, title, expiryDate, pageCount, thumbnailHash } = document;
+  const { id, title, expiryDate, pageCount, thumbnailHash, thumbnailAspectRatio } = document;
+  // A landscape page widens its tile, so that a card is shown whole.
+  const width = Math.max(
+    MIN_TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale),
+    Math.min(MAX_TILE_WIDTH, Math.round(THUMBNAIL_HEIGHT * thumbnailAspectRatio)),
+  );
   const caption =
     expiryDate === null
       ? t('common:pageCount', { count: pageCount })
@@ -78,5 +85,5 @@ const styles = StyleSheet.create({
   fullWidth: { marginHorizontal: -spacing.lg },
   listContent: { paddingHorizontal: spacing.lg - TILE_MARGIN },
   tile: { marginHorizontal: TILE_MARGIN },
-  thumbnail: { height: 140, marginBottom: 6, borderRadius: radii.tile },
+  thumbnail: { height: THUMBNAIL_HEIGHT, marginBottom: 6, borderRadius: radii.tile },
 });
