@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAsyncAction } from '../state/use-async-action';
-import { usePermission } from '../state/use-permission';
+import { useNotificationPermission } from '../state/use-notification-permission';
 import { Banner } from '../ui/banner';
 
 /** Renders nothing unless the user has denied notifications. */
 export function NotificationPermissionBanner(): ReactNode {
   const { t } = useTranslation('reminders');
-  const { status, requestAccess } = usePermission('notificationScheduler');
+  const { status, requestAccess } = useNotificationPermission();
   const enableAction = useAsyncAction(requestAccess);
   if (status !== 'denied' && status !== 'blocked') return null;
   return (

@@ -3,26 +3,27 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { startNotificationReconciler } from '../core/reminders/notification-reconciler';
-import { hasOpenReminder } from '../core/reminders/reminder-repository';
-import { usePermission } from '../state/use-permission';
+import { shouldPromptForPermission } from '../core/reminders/permission-prompt';
+import { useNotificationPermission } from '../state/use-notification-permission';
 import { useVaultQuery } from '../state/use-vault-query';
 import { useVault } from '../state/vault-context';
+
+function usePermissionPrompt(): void {
+  const { status, requestAccess } = useNotificationPermission();
+  const { data: shouldPrompt } = useVaultQuery(
+    ['shouldPromptForPermission', status],
+    ({ database }) => shouldPromptForPermission(database, status),
+  );
+  const requestPermission = useEffectEvent(() => requestAccess().catch(() => undefined));
+  useEffect(() => {
+    if (shouldPrompt) void requestPermission();
+  }, [shouldPrompt]);
+}
 
 function useNotificationReconciler(): void {
   const { t } = useTranslation('reminders');
   const vault = useVault();
-  const { status, requestAccess } = usePermission('notificationScheduler');
-  const { data: isPermissionNeeded } = useVaultQuery(['hasOpenReminder'], ({ database }) =>
-    hasOpenReminder(database),
-  );
-  // Android 13 reports a permission that was never requested as denied, and prompts twice at most.
-  const canPrompt = status === 'undetermined' || status === 'denied';
-  const requestPermission = useEffectEvent(() => requestAccess().catch(() => undefined));
-
-  useEffect(() => {
-    if (isPermissionNeeded && canPrompt) void requestPermission();
-  }, [isPermissionNeeded, canPrompt]);
-
+  const { status } = useNotificationPermission();
   // A permission change restarts the reconciler, which reconciles at once.
   useEffect(() => {
     if (status === undefined) return undefined;
@@ -33,17 +34,24 @@ function useNotificationReconciler(): void {
 function useNotificationTaps(): void {
   const navigation = useNavigation();
   const { notificationScheduler } = useVault().ports;
+  const openDocument = useEffectEvent((documentId: string) => {
+    const { name, params = {} } = navigation.getState()?.routes.at(-1) ?? {};
+    const isOpen =
+      name === 'Document' && 'documentId' in params && params.documentId === documentId;
+    if (!isOpen) navigation.dispatch(StackActions.push('Document', { documentId }));
+  });
   useEffect(
     () =>
       notificationScheduler.subscribeToTaps(({ documentId }) => {
-        if (documentId !== null) navigation.dispatch(StackActions.push('Document', { documentId }));
+        if (documentId !== null) openDocument(documentId);
       }),
-    [navigation, notificationScheduler],
+    [notificationScheduler],
   );
 }
 
 /** Keeps the OS's notifications current and opens a tapped one. Mount it after the navigator. */
 export function NotificationCoordinator(): null {
+  usePermissionPrompt();
   useNotificationReconciler();
   useNotificationTaps();
   return null;

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import type { PermissionStatus } from '../core/ports/permission';
 import { usePlatform } from './platform-context';
 
-interface PermissionState {
+export interface PermissionState {
   /** `undefined` until the first read. */
   readonly status: PermissionStatus | undefined;
   /** Shows the system prompt, or opens the system settings if the OS will not prompt again. */

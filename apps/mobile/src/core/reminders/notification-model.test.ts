@@ -13,6 +13,19 @@ import { reconcileNotifications } from './notification-reconciler';
 import { LEAD_DAY_OPTIONS, type LeadDayCount, type ReminderFields } from './reminder';
 import { deleteReminder, saveReminder } from './reminder-repository';
 
+const TIME_ZONES = [
+  'Europe/London',
+  'America/Los_Angeles',
+  'Asia/Kathmandu',
+  'Australia/Lord_Howe',
+];
+const LOCAL_TIME_FORMATS = new Map(
+  TIME_ZONES.map((timeZone) => [
+    timeZone,
+    new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' }),
+  ]),
+);
+
 interface ModelDocument {
   id: string;
   title: string;
@@ -88,18 +101,13 @@ const stepArbitrary = fc.record({
   isFirstDocument: fc.boolean(),
   date: fc.nat(150).map((dayCount) => addDays('2027-01-05', dayCount)),
   leadDays: fc.subarray([...LEAD_DAY_OPTIONS]),
-  timeZone: fc.constantFrom(
-    'Europe/London',
-    'America/Los_Angeles',
-    'Asia/Kathmandu',
-    'Australia/Lord_Howe',
-  ),
+  timeZone: fc.constantFrom(...TIME_ZONES),
   hourCount: fc.nat(500),
 });
 
 /** Returns "yyyy-mm-dd hh:mm:ss" through Intl, independently of the code under test. */
 function formatLocalTime(epochMs: number, { clock }: TestPorts) {
-  return new Date(epochMs).toLocaleString('sv-SE', { timeZone: clock.getTimeZone() });
+  return LOCAL_TIME_FORMATS.get(clock.getTimeZone())!.format(epochMs);
 }
 
 function describeExpectedNotifications(documents: ModelDocument[], ports: TestPorts) {
@@ -125,7 +133,12 @@ function describePendingNotifications(ports: TestPorts) {
 
 async function addModelDocument(vault: Vault, title: string): Promise<ModelDocument> {
   const details = { title, expiryDate: '2027-04-20' };
-  return { ...details, id: await addTestDocument(vault, details), isTrashed: false, reminders: [] };
+  return {
+    ...details,
+    id: await addTestDocument(vault, { ...details, pageTexts: [] }),
+    isTrashed: false,
+    reminders: [],
+  };
 }
 
 test('the OS holds exactly the expected notifications after any sequence of changes', async () => {

@@ -109,6 +109,27 @@ test('schedules nothing without permission', async () => {
   expect(listPendingNotifications()).toEqual([]);
 });
 
+test('schedules a pending notification again after an unlock, as a force stop drops its alarm', async () => {
+  await addReminder('2027-04-10', [7]);
+  await reconcileNotifications(vault, TEXTS, new Set());
+  const scheduleNotification = vi.spyOn(ports.notificationScheduler, 'scheduleNotification');
+
+  await reconcileNotifications(vault, TEXTS, new Set());
+
+  expect(scheduleNotification).toHaveBeenCalledOnce();
+});
+
+test('schedules an unchanged notification once per unlock', async () => {
+  await addReminder('2027-04-10', [7]);
+  const scheduledIds = new Set<string>();
+  const scheduleNotification = vi.spyOn(ports.notificationScheduler, 'scheduleNotification');
+
+  await reconcileNotifications(vault, TEXTS, scheduledIds);
+  await reconcileNotifications(vault, TEXTS, scheduledIds);
+
+  expect(scheduleNotification).toHaveBeenCalledOnce();
+});
+
 test('reconciles after a commit', async () => {
   startNotificationReconciler(vault, TEXTS);
 
@@ -120,6 +141,7 @@ test('reconciles after a commit', async () => {
 test('reconciles after a time zone change in the foreground', async () => {
   await addReminder('2027-02-10', [1]);
   startNotificationReconciler(vault, TEXTS);
+  await vi.waitFor(() => expect(listPendingNotifications()).toHaveLength(1));
 
   ports.clock.setTimeZone('Asia/Tokyo');
   ports.clock.advanceTime(60_000);

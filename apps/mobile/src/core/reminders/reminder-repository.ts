@@ -84,10 +84,3 @@ export function deleteReminder(vault: Vault, reminderId: string): Promise<void> 
     transaction.execute('DELETE FROM reminders WHERE id = ?', [reminderId]),
   );
 }
-
-export function hasOpenReminder(reader: SqlReader): Promise<boolean> {
-  return reader.queryValue(
-    sqlBooleanSchema,
-    'SELECT EXISTS (SELECT 1 FROM reminders WHERE is_done = 0)',
-  );
-}

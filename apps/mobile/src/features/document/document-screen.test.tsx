@@ -82,6 +82,15 @@ test('shows the new folder after a move', async () => {
   expect(await screen.findByText('Contract · Household')).toBeOnTheScreen();
 });
 
+test('opens the pages in the editor from Edit', async () => {
+  await renderDocument(await createDocumentDevice());
+  await pressButton('Edit');
+
+  await pressButton(/^Edit pages/);
+
+  expect(await screen.findByLabelText('Preview of page 1')).toBeOnTheScreen();
+});
+
 test('offers Undo on the previous screen after a deletion', async () => {
   await renderDocument(await createDocumentDevice());
   await pressButton('Delete');

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createTestDevice, renderRoute, type TestDevice } from '../../../test/render-route';
+import { pressButton } from '../../../test/screen-queries';
 import { addTestDocument } from '../../../test/test-documents';
 import { saveReminder } from '../../core/reminders/reminder-repository';
 
@@ -13,10 +14,6 @@ beforeEach(async () => {
 async function renderEditor(expiryDate: string) {
   const documentId = await addTestDocument(device.vault, { expiryDate });
   await renderRoute(device, 'ReminderEditor', { documentId });
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('disables a lead time that has passed', async () => {
