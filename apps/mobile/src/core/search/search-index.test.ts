@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { z } from 'zod';
 
+import { addSyntheticDocuments } from '../../../test/synthetic-documents';
 import { addTestDocument } from '../../../test/test-documents';
 import { createTestPorts } from '../../../test/test-ports';
 import { createTestVault } from '../../../test/test-vault';
@@ -14,6 +15,7 @@ import { listPageTexts, resetPageOcr } from '../ocr/ocr-repository';
 import type { Transaction } from '../vault/sql';
 import type { Vault } from '../vault/vault';
 import { searchDocuments } from './search-documents';
+import { MAX_SECURE_DELETE_COUNT, updateSearchIndex } from './search-index';
 
 const WORDS = ['bosch', 'boiler', 'drill', 'drive', 'lease', 'passport', 'policy', 'visa'];
 const QUERIES = [...WORDS, 'b', 'dri', 'bosch lease', 'p v'];
@@ -66,23 +68,28 @@ function listDocumentIds(vault: Vault) {
   return vault.database.queryValues(z.string(), 'SELECT id FROM documents ORDER BY row_id');
 }
 
-async function scanDocuments(vault: Vault, query: string) {
-  const matchingIds = new Set<string>();
+async function readWordsByDocumentId(vault: Vault) {
+  const wordsByDocumentId = new Map<string, string[]>();
   for (const documentId of await listDocumentIds(vault)) {
     const document = await findDocument(vault.database, documentId);
     if (document?.deletedAt !== null) continue;
     const pages = await listPageTexts(vault.database, { documentId });
-    const words = [
+    wordsByDocumentId.set(documentId, [
       document.title,
-      document.folderName,
+      document.folderName ?? '',
       document.notes,
       ...document.tags,
       ...pages.map(({ text }) => text),
-    ];
-    if (query.split(' ').every((prefix) => words.some((word) => word?.startsWith(prefix))))
-      matchingIds.add(documentId);
+    ]);
   }
-  return matchingIds;
+  return wordsByDocumentId;
+}
+
+function scanDocuments(wordsByDocumentId: Map<string, string[]>, query: string) {
+  const matchingEntries = [...wordsByDocumentId].filter(([, words]) =>
+    query.split(' ').every((prefix) => words.some((word) => word.startsWith(prefix))),
+  );
+  return new Set(matchingEntries.map(([documentId]) => documentId));
 }
 
 async function searchDocumentIds(vault: Vault, query: string) {
@@ -101,8 +108,11 @@ test('agrees with a plain scan after any sequence of changes', async () => {
           (await addTestDocument(vault, { title: 'scan', pageTexts: [text, 'visa'] }));
         await operation({ vault, documentId, folderId, text });
       }
+      const wordsByDocumentId = await readWordsByDocumentId(vault);
       for (const query of QUERIES)
-        expect(await searchDocumentIds(vault, query)).toEqual(await scanDocuments(vault, query));
+        expect(await searchDocumentIds(vault, query)).toEqual(
+          scanDocuments(wordsByDocumentId, query),
+        );
       await vault.close();
     }),
     { numRuns: 25 },
@@ -149,21 +159,71 @@ test('accepts any query', async () => {
   );
 });
 
-test('keeps no word of a purged document', async () => {
+async function createVaultWithSecretWord(otherDocumentCount: number) {
   const vault = await createTestVault(await createTestPorts());
-  await addTestDocument(vault, { title: 'other', pageTexts: ['other'] });
-  await trashDocuments(vault, [
-    await addTestDocument(vault, { title: 'zebrafish', pageTexts: ['zebrafish'] }),
-  ]);
-  const countIndexBlocks = () =>
-    vault.database.queryValue(
-      z.number(),
-      `SELECT count(*) FROM (SELECT block FROM page_search_data UNION ALL SELECT block FROM details_search_data)
+  await addSyntheticDocuments(vault, { documentCount: otherDocumentCount, wordCount: 3 });
+  const otherIds = await listDocumentIds(vault);
+  const secretId = await addTestDocument(vault, { title: 'zebrafish', pageTexts: ['zebrafish'] });
+  return { vault, otherIds, secretId };
+}
+
+/** Omits the first letter, because FTS5 does not store a prefix that the previous term shares. */
+function countBlocksWithSecretWord(vault: Vault) {
+  return vault.database.queryValue(
+    z.number(),
+    `SELECT count(*) FROM (SELECT block FROM page_search_data UNION ALL SELECT block FROM details_search_data)
      WHERE instr(block, CAST('ebrafish' AS BLOB))`,
-    );
-  expect(await countIndexBlocks()).toBe(2);
+  );
+}
 
+async function purgeDocuments(vault: Vault, documentIds: string[]) {
+  await trashDocuments(vault, documentIds);
   await purgeTrashedDocuments(vault);
+}
 
-  expect(await countIndexBlocks()).toBe(0);
+test.each([
+  { scope: 'alone', purgedCount: 0, keptCount: 1 },
+  { scope: 'in bulk', purgedCount: MAX_SECURE_DELETE_COUNT, keptCount: 1 },
+  { scope: 'with every other document', purgedCount: MAX_SECURE_DELETE_COUNT, keptCount: 0 },
+])('keeps no word of a document that is purged $scope', async ({ purgedCount, keptCount }) => {
+  const { vault, otherIds, secretId } = await createVaultWithSecretWord(purgedCount + keptCount);
+  expect(await countBlocksWithSecretWord(vault)).toBe(2);
+
+  await purgeDocuments(vault, [secretId, ...otherIds.slice(keptCount)]);
+
+  expect(await countBlocksWithSecretWord(vault)).toBe(0);
+});
+
+test('keeps no word of a document that is purged after a bulk purge', async () => {
+  const { vault, otherIds, secretId } = await createVaultWithSecretWord(
+    MAX_SECURE_DELETE_COUNT + 1,
+  );
+  await purgeDocuments(vault, otherIds);
+
+  await purgeDocuments(vault, [secretId]);
+
+  expect(await countBlocksWithSecretWord(vault)).toBe(0);
+});
+
+test('keeps no word of a document that is purged after a failed bulk update', async () => {
+  const { vault, secretId } = await createVaultWithSecretWord(MAX_SECURE_DELETE_COUNT);
+  const bulkUpdate = vault.runTransaction(async (transaction) => {
+    await transaction.execute("UPDATE documents SET notes = 'changed'");
+    await updateSearchIndex({ ...transaction, queryRows: () => Promise.reject(new Error('I/O')) });
+  });
+  await expect(bulkUpdate).rejects.toThrow('I/O');
+
+  await purgeDocuments(vault, [secretId]);
+
+  expect(await countBlocksWithSecretWord(vault)).toBe(0);
+});
+
+test('finds the remaining document after a bulk purge', async () => {
+  const { vault, otherIds, secretId } = await createVaultWithSecretWord(
+    MAX_SECURE_DELETE_COUNT + 1,
+  );
+
+  await purgeDocuments(vault, otherIds);
+
+  expect(await searchDocumentIds(vault, 'zebra')).toEqual(new Set([secretId]));
 });

@@ -12,6 +12,8 @@ import {
 
 /** Bounds the memory of a transaction that outdates many entries, such as a restore. */
 const BATCH_SIZE = 200;
+/** Above this many stale entries, one merge of the index is faster than FTS5's secure-delete. */
+export const MAX_SECURE_DELETE_COUNT = 100;
 
 const detailsRowSchema = searchFieldColumnsSchema.extend({
   entryId: z.number(),
@@ -54,9 +56,22 @@ async function reindexPages(transaction: Transaction, entryIdsJson: string): Pro
   );
 }
 
+type IndexName = 'details_search' | 'page_search';
+
+function setSecureDelete(
+  transaction: Transaction,
+  indexName: IndexName,
+  isEnabled: boolean,
+): Promise<void> {
+  return transaction.execute(
+    `INSERT INTO ${indexName} (${indexName}, rank) VALUES ('secure-delete', ${Number(isEnabled)})`,
+  );
+}
+
 async function reindexStaleEntries(
   transaction: Transaction,
   staleTableName: 'stale_details' | 'stale_pages',
+  indexName: IndexName,
   reindexEntries: (transaction: Transaction, entryIdsJson: string) => Promise<void>,
 ): Promise<void> {
   const entryIds = await transaction.queryValues(
@@ -64,14 +79,21 @@ async function reindexStaleEntries(
     `SELECT DISTINCT entry_id FROM ${staleTableName} ORDER BY entry_id`,
   );
   if (entryIds.length === 0) return;
+  const isBulkUpdate = entryIds.length > MAX_SECURE_DELETE_COUNT;
+  if (isBulkUpdate) await setSecureDelete(transaction, indexName, false);
   for (let offset = 0; offset < entryIds.length; offset += BATCH_SIZE) {
     await reindexEntries(transaction, JSON.stringify(entryIds.slice(offset, offset + BATCH_SIZE)));
+  }
+  if (isBulkUpdate) {
+    // The merge rewrites the index without the deleted terms.
+    await transaction.execute(`INSERT INTO ${indexName} (${indexName}) VALUES ('optimize')`);
+    await setSecureDelete(transaction, indexName, true);
   }
   await transaction.execute(`DELETE FROM ${staleTableName}`);
 }
 
 /** Rewrites the index entries that `transaction` has outdated. */
 export async function updateSearchIndex(transaction: Transaction): Promise<void> {
-  await reindexStaleEntries(transaction, 'stale_details', reindexDetails);
-  await reindexStaleEntries(transaction, 'stale_pages', reindexPages);
+  await reindexStaleEntries(transaction, 'stale_details', 'details_search', reindexDetails);
+  await reindexStaleEntries(transaction, 'stale_pages', 'page_search', reindexPages);
 }
