@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { calendarDateSchema, type CalendarDate } from '../src/core/dates/calendar-date';
 import { detectDetails } from '../src/core/suggestions/detect-details';
+import { analyzePage } from '../src/core/suggestions/page-analysis';
 
 const expiryCaseSchema = z.object({
   id: z.string(),
@@ -27,5 +28,5 @@ export function readExpiryCases(path: string): ExpiryCase[] {
 
 /** Returns the date of the first expiry chip. */
 export function predictExpiryDate({ text, today, dateOrder }: ExpiryCase): CalendarDate | null {
-  return detectDetails(text, { today, dateOrder }).deadlines[0]?.date ?? null;
+  return detectDetails([analyzePage(text, today)], { today, dateOrder }).deadlines[0]?.date ?? null;
 }

@@ -29,7 +29,7 @@ export function DocumentSuggestions({ document }: { readonly document: Document 
     ['dismissedFields', document.id],
     ({ database }) => listDismissedFields(database, document.id),
   );
-  const suggestions = useSuggestions({ documentId: document.id }, document).filter(
+  const suggestions = useSuggestions({ documentId: document.id }, document).suggestions.filter(
     ({ field }) => dismissedFields !== undefined && !dismissedFields.includes(field),
   );
   const unambiguousSuggestions = listUnambiguousSuggestions(suggestions);

@@ -3,11 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Document } from '../core/documents/document';
-import { joinPageTexts, retryFailedOcr, type PageText } from '../core/ocr/ocr-repository';
+import {
+  joinPageTexts,
+  listPageTexts,
+  retryFailedOcr,
+  type PageText,
+} from '../core/ocr/ocr-repository';
 import { unwrapLines } from '../core/ocr/unwrap-lines';
 import { showSnackbar } from '../state/snackbar-store';
 import { useAsyncAction } from '../state/use-async-action';
-import { usePageTexts } from '../state/use-suggestions';
+import { useVaultQuery } from '../state/use-vault-query';
 import { useVault } from '../state/vault-context';
 import { Banner } from '../ui/banner';
 import { Button } from '../ui/button';
@@ -120,8 +125,11 @@ function PageTextCards({ pageTexts }: Pick<OcrStatusProps, 'pageTexts'>): ReactN
 
 /** Document view's Text tab. */
 export function DocumentText({ document }: { readonly document: Document }): ReactNode {
+  const query = useVaultQuery(['pageTexts', document.id], ({ database }) =>
+    listPageTexts(database, { documentId: document.id }),
+  );
   return (
-    <QueryBoundary query={usePageTexts({ documentId: document.id })}>
+    <QueryBoundary query={query}>
       {(pageTexts) => (
         <View style={styles.container}>
           <OcrStatus documentId={document.id} pageTexts={pageTexts} />

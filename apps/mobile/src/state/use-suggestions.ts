@@ -1,11 +1,11 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DocumentDetails } from '../core/documents/document';
 import type { PageOwner } from '../core/documents/page';
-import { joinPageTexts, listPageTexts, type PageText } from '../core/ocr/ocr-repository';
 import { detectDetails } from '../core/suggestions/detect-details';
+import { analyzeStoredPages } from '../core/suggestions/document-suggestions';
+import type { PageAnalysis } from '../core/suggestions/page-analysis';
 import {
   canSuggestField,
   createSuggestions,
@@ -15,20 +15,28 @@ import { usePlatform } from './platform-context';
 import { useToday } from './use-today';
 import { useVaultQuery } from './use-vault-query';
 
-export function usePageTexts(owner: PageOwner): UseQueryResult<PageText[]> {
-  return useVaultQuery(['pageTexts', owner], ({ database }) => listPageTexts(database, owner));
+interface SuggestionState {
+  readonly suggestions: Suggestion[];
+  /** Whether more text is still to be recognized. */
+  readonly isRecognizing: boolean;
 }
 
 /** Returns what the text recognized so far suggests for the unset fields of `details`. */
-export function useSuggestions(owner: PageOwner, details: DocumentDetails): Suggestion[] {
+export function useSuggestions(owner: PageOwner, details: DocumentDetails): SuggestionState {
   const { t } = useTranslation();
   const { region } = usePlatform();
   const today = useToday();
-  const { data: pageTexts } = usePageTexts(owner);
+  const [analysisCache] = useState(() => new Map<string, PageAnalysis>());
+  const { data } = useVaultQuery(['pageAnalyses', owner], (vault) =>
+    analyzeStoredPages(vault, owner, analysisCache),
+  );
+  const pages = data?.pages;
   const suggestions = useMemo(() => {
-    const context = { today, dateOrder: region.getDateOrder() };
-    const detectedDetails = detectDetails(joinPageTexts(pageTexts ?? []), context);
+    const detectedDetails = detectDetails(pages ?? [], { today, dateOrder: region.getDateOrder() });
     return createSuggestions(detectedDetails, (docType) => t(`documentTypes.${docType}`));
-  }, [pageTexts, today, region, t]);
-  return suggestions.filter(({ field }) => canSuggestField(details, field, today));
+  }, [pages, today, region, t]);
+  return {
+    suggestions: suggestions.filter(({ field }) => canSuggestField(details, field, today)),
+    isRecognizing: data?.isRecognizing ?? false,
+  };
 }

@@ -15,14 +15,47 @@ const pageTextSchema = z.object({
 
 export type PageText = z.infer<typeof pageTextSchema>;
 
+const pageOcrStateSchema = z.object({
+  pageId: z.string(),
+  ocrStatus: ocrStatusSchema,
+  /** The hash of the OCR blob, which changes whenever the page's text does. */
+  ocrHash: z.string().nullable(),
+});
+
+const OWNER_CONDITION_SQL = 'document_id = ? OR draft_id = ?';
+
+function getOwnerParameters(owner: PageOwner): (string | null)[] {
+  return 'documentId' in owner ? [owner.documentId, null] : [null, owner.draftId];
+}
+
+/** Returns one entry per page, in page order. */
+export function listPageOcrStates(
+  reader: SqlReader,
+  owner: PageOwner,
+): Promise<z.infer<typeof pageOcrStateSchema>[]> {
+  return reader.queryRows(
+    pageOcrStateSchema,
+    `SELECT id AS pageId, ocr_status AS ocrStatus, hash AS ocrHash
+     FROM pages LEFT JOIN page_blobs ON page_id = id AND kind = 'ocr'
+     WHERE ${OWNER_CONDITION_SQL} ORDER BY page_index`,
+    getOwnerParameters(owner),
+  );
+}
+
+/** Returns an empty string for a page that has no text or no longer exists. */
+export async function readPageText(reader: SqlReader, pageId: string): Promise<string> {
+  const sql = 'SELECT text FROM page_texts WHERE page_id = ?';
+  return (await reader.queryValue(z.string().nullable(), sql, [pageId])) ?? '';
+}
+
 /** Returns one entry per page, in page order. `text` is empty until the page's OCR is done. */
 export function listPageTexts(reader: SqlReader, owner: PageOwner): Promise<PageText[]> {
   return reader.queryRows(
     pageTextSchema,
     `SELECT id AS pageId, page_index AS pageIndex, ocr_status AS ocrStatus, coalesce(text, '') AS text
      FROM pages LEFT JOIN page_texts ON page_id = id
-     WHERE document_id = ? OR draft_id = ? ORDER BY page_index`,
-    'documentId' in owner ? [owner.documentId, null] : [null, owner.draftId],
+     WHERE ${OWNER_CONDITION_SQL} ORDER BY page_index`,
+    getOwnerParameters(owner),
   );
 }
 

@@ -41,10 +41,12 @@ const SEPARATOR = ' {0,2}[-/.,·|] {0,2}';
 const GAP = '[-/., ]{0,3}';
 const WRAPPING_GAP = '[-/.,\\s]{0,3}(?:(?:day of|of|del?)\\s)?';
 /** Rejects the remainder of a longer number, or of a date whose day is unreadable. */
-const NO_DAY_BEFORE = '(?<!/|\\b\\d\\d?[.,]|(?:^|[\\soil])\\d\\S?[- ])';
+const NO_DAY_BEFORE = '(?<!/|\\b\\d\\d?[.,]|(?:^|[\\soil]|\\b[a-z])\\d\\S?[- ]|\\? )';
 
+/** The 4 in "T4 MAR 2031", where a letter stands for an unknown first digit. */
+const HALF_READ_NUMBER = '(?<=\\b[a-z])\\d\\b';
 /** A date can touch its label, as in "EXP03/25/2031", but cannot begin inside a word or a number. */
-const DATE_START = '(?:(?<![a-z\\d])|(?<!\\d)(?=\\d))';
+const DATE_START = `(?:(?<![a-z\\d])|(?<!\\d)(?=\\d)(?!${HALF_READ_NUMBER}))`;
 
 interface DateFormat {
   /** Names the capture groups in order. `a` and `b` are a day and a month in either order. */
@@ -103,6 +105,8 @@ export const DATE_FORMATS: readonly DateFormat[] = [
   ),
   // 20310314
   createFormat('ymd', '(20\\d\\d)(0[1-9]|1[0-2])([0-3]\\d)'),
+  // 14032031
+  createFormat('aby', '([0-3]\\d)([0-3]\\d)(20\\d\\d)'),
   // March 2031, MAR-31
   createFormat('my', NO_DAY_BEFORE, MONTH, WRAPPING_GAP, LONG_YEAR),
   createFormat('my', NO_DAY_BEFORE, MONTH, "(?:[-/.]| ?')?", SHORT_YEAR),

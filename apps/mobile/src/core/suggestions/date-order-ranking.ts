@@ -2,6 +2,7 @@ import type { CalendarDate } from '../dates/calendar-date';
 import type { DateOrder } from '../ports/region';
 import { hasRole, type Token } from './date-tokens';
 import { createPhraseMatcher } from './phrase-matcher';
+import type { PrintedDate } from './printed-dates';
 import { ENGLISH_DATE_WORDS } from './vocabulary/date-words';
 
 /** The orders that are considered in each region. The first wins a tie. */
@@ -22,14 +23,21 @@ const FORMAT_HINT_PATTERNS: Readonly<Record<DateOrder, RegExp>> = {
 
 const matchEnglishWords = createPhraseMatcher([ENGLISH_DATE_WORDS]);
 
+/** What a page says about its field order, besides its dates. */
+export interface DateOrderHints {
+  readonly printedOrders: readonly DateOrder[];
+  readonly hasLabel: boolean;
+  readonly hasEnglishLabel: boolean;
+}
+
 interface DateOrderEvidence {
-  readonly foldedText: string;
-  readonly tokens: readonly Token[];
+  readonly hints: readonly DateOrderHints[];
+  readonly dates: readonly PrintedDate[];
   /** Dates that are known from a machine-readable zone. */
   readonly verifiedDates: ReadonlySet<CalendarDate>;
 }
 
-function hasOnlyDayFirstLabels({ foldedText, tokens }: DateOrderEvidence): boolean {
+export function findDateOrderHints(foldedText: string, tokens: readonly Token[]): DateOrderHints {
   const labels = tokens.filter((token) =>
     hasRole(token, 'expiry', 'validity', 'warranty', 'return', 'issue', 'purchase'),
   );
@@ -37,7 +45,13 @@ function hasOnlyDayFirstLabels({ foldedText, tokens }: DateOrderEvidence): boole
     const [phrase] = matchEnglishWords(foldedText.slice(start, end));
     return phrase?.end === end - start && phrase.roles.length > 0;
   };
-  return labels.length > 0 && !labels.some(isEnglish);
+  return {
+    printedOrders: (['DMY', 'MDY', 'YMD'] as const).filter((order) =>
+      FORMAT_HINT_PATTERNS[order].test(foldedText),
+    ),
+    hasLabel: labels.length > 0,
+    hasEnglishLabel: labels.some(isEnglish),
+  };
 }
 
 /**
@@ -45,15 +59,18 @@ function hasOnlyDayFirstLabels({ foldedText, tokens }: DateOrderEvidence): boole
  * the text does not decide and the region differs from the day-first order of most documents.
  */
 export function rankDateOrders(
-  evidence: DateOrderEvidence,
+  { hints, dates, verifiedDates }: DateOrderEvidence,
   regionOrder: DateOrder,
 ): { orders: DateOrder[]; isAmbiguous: boolean } {
+  const hasOnlyDayFirstLabels =
+    hints.some(({ hasLabel }) => hasLabel) && !hints.some(({ hasEnglishLabel }) => hasEnglishLabel);
+
   function getScore(order: DateOrder): number {
-    let score = order === 'DMY' && hasOnlyDayFirstLabels(evidence) ? LANGUAGE_SCORE : 0;
-    if (FORMAT_HINT_PATTERNS[order].test(evidence.foldedText)) score += 1;
-    for (const { date } of evidence.tokens) {
-      const reading = date?.readings[order] ?? null;
-      if (reading !== null) score += evidence.verifiedDates.has(reading) ? 2 : 1;
+    let score = order === 'DMY' && hasOnlyDayFirstLabels ? LANGUAGE_SCORE : 0;
+    if (hints.some(({ printedOrders }) => printedOrders.includes(order))) score += 1;
+    for (const { readings } of dates) {
+      const reading = readings[order];
+      if (reading !== null) score += verifiedDates.has(reading) ? 2 : 1;
     }
     return score;
   }

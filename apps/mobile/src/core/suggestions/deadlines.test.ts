@@ -6,13 +6,14 @@ import { EXPIRY_CASE_PATHS, predictExpiryDate, readExpiryCases } from '../../../
 import { addDays, calendarDateSchema } from '../dates/calendar-date';
 import type { DateOrder } from '../ports/region';
 import { detectDetails } from './detect-details';
+import { analyzePage } from './page-analysis';
 
 const TODAY = '2027-01-10';
 const EXPIRY_CASES = EXPIRY_CASE_PATHS.flatMap(readExpiryCases);
 const futureDate = fc.integer({ min: 0, max: 7300 }).map((dayCount) => addDays(TODAY, dayCount));
 
 function detectDeadlines(text: string, dateOrder: DateOrder = 'DMY') {
-  return detectDetails(text, { today: TODAY, dateOrder }).deadlines;
+  return detectDetails([analyzePage(text, TODAY)], { today: TODAY, dateOrder }).deadlines;
 }
 
 test.each(EXPIRY_CASES)('suggests $expected for $id', (expiryCase) => {

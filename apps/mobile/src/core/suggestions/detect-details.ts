@@ -11,8 +11,7 @@ import {
 import { detectDocumentNumber } from './document-number';
 import { detectTitleParts, type TitleParts } from './document-title';
 import { detectDocumentType } from './document-type';
-import { normalizeTypography } from './fold-text';
-import { findMachineReadableZones } from './machine-readable-zone';
+import type { PageAnalysis } from './page-analysis';
 
 /** A document names its type, number and issuer near its beginning. Dates can be on any page. */
 const LEADING_CHARACTER_COUNT = 4000;
@@ -39,17 +38,20 @@ function detectIssueDate(
   );
 }
 
-/** Reads a document's details from its OCR text, in time that is linear in the text's length. */
-export function detectDetails(ocrText: string, context: DateContext): DetectedDetails {
-  const text = normalizeTypography(ocrText);
-  const zones = findMachineReadableZones(text, context.today);
-  const analysis = analyzeDates(text, new Set(zones.map(({ expiryDate }) => expiryDate)), context);
-  const leadingLines = text
+/** Combines the analyses of a document's pages, which are in page order. */
+export function detectDetails(
+  pages: readonly PageAnalysis[],
+  context: DateContext,
+): DetectedDetails {
+  const analysis = analyzeDates(pages, context);
+  const leadingLines = pages
+    .map(({ text }) => text)
+    .join('\n')
     .slice(0, LEADING_CHARACTER_COUNT)
     .split('\n')
     .map((line) => line.trim())
     .filter((line) => line.length > 1);
-  const [zone] = zones;
+  const [zone] = pages.flatMap(({ zones }) => zones);
   const docType = zone?.documentType ?? detectDocumentType(leadingLines);
   return {
     titleParts: detectTitleParts(leadingLines, docType, zone),

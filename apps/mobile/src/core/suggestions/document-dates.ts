@@ -1,10 +1,9 @@
 import type { CalendarDate } from '../dates/calendar-date';
 import type { DateOrder } from '../ports/region';
-import { assignDateFields } from './date-fields';
 import type { DateField } from './date-labels';
 import { rankDateOrders } from './date-order-ranking';
-import { tokenizeText, type Token } from './date-tokens';
-import { foldText } from './fold-text';
+import type { PageAnalysis } from './page-analysis';
+import type { Period } from './periods';
 
 export interface DateContext {
   readonly today: CalendarDate;
@@ -23,33 +22,30 @@ interface DocumentDate {
 }
 
 export interface DateAnalysis {
-  readonly tokens: readonly Token[];
+  readonly periods: readonly Period[];
   readonly dates: readonly DocumentDate[];
   /** The expiry dates of machine-readable zones. */
   readonly verifiedDates: ReadonlySet<CalendarDate>;
   readonly today: CalendarDate;
 }
 
+/** Reads the dates of all `pages` in the field order that fits the whole document. */
 export function analyzeDates(
-  text: string,
-  verifiedDates: ReadonlySet<CalendarDate>,
+  pages: readonly PageAnalysis[],
   { today, dateOrder }: DateContext,
 ): DateAnalysis {
-  // Folding would lose the difference between "G", a misread 6, and "g", a misread 9.
-  const foldedText = foldText(text.replace(/(?<=\d)G\b/g, '6').replace(/(?<=\d)g\b/g, '9'));
-  const tokens = tokenizeText(foldedText, today);
-  const fieldsByDate = assignDateFields(tokens);
-  const { orders, isAmbiguous } = rankDateOrders({ foldedText, tokens, verifiedDates }, dateOrder);
-  const dates: DocumentDate[] = [];
-  for (const token of tokens) {
-    if (token.date === undefined) continue;
-    const { readings, hasDay } = token.date;
+  const printedDates = pages.flatMap((page) => page.dates);
+  const verifiedDates = new Set(pages.flatMap(({ zones }) => zones.map((zone) => zone.expiryDate)));
+  const { orders, isAmbiguous } = rankDateOrders(
+    { hints: pages.map((page) => page.orderHints), dates: printedDates, verifiedDates },
+    dateOrder,
+  );
+  const dates = printedDates.flatMap(({ readings, field, hasDay }) => {
     const [date, otherDate = null] = new Set(orders.flatMap((order) => readings[order] ?? []));
-    if (date === undefined) continue;
-    const field = fieldsByDate.get(token) ?? null;
-    dates.push({ date, alternativeDate: isAmbiguous ? otherDate : null, field, hasDay });
-  }
-  return { tokens, dates, verifiedDates, today };
+    if (date === undefined) return [];
+    return { date, alternativeDate: isAmbiguous ? otherDate : null, field, hasDay };
+  });
+  return { periods: pages.flatMap((page) => page.periods), dates, verifiedDates, today };
 }
 
 /** Returns the first full date of the first of `fields` that the document has. */

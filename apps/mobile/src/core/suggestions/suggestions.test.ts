@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { createBlankDetails } from '../documents/document';
 import type { DateOrder } from '../ports/region';
 import { detectDetails } from './detect-details';
+import { analyzePage } from './page-analysis';
 import {
   canSuggestField,
   createSuggestions,
@@ -20,7 +21,7 @@ const RECEIPT_TEXT = 'CORNER HARDWARE\n16/12/2026 14:02\nTOTAL   146.70\nReceipt
 /** Returns the fields that Use all sets. */
 function suggestChanges(text: string, dateOrder: DateOrder = 'DMY') {
   const suggestions = createSuggestions(
-    detectDetails(text, { today: TODAY, dateOrder }),
+    detectDetails([analyzePage(text, TODAY)], { today: TODAY, dateOrder }),
     (docType) => `<${docType}>`,
   );
   return getSuggestedChanges(listUnambiguousSuggestions(suggestions));

@@ -61,7 +61,7 @@ export function DetailsEditor({ owner, source, formDraft }: DetailsEditorProps):
     >
       <ScrollContent>
         <PagePreview pages={source.pages} />
-        <SuggestionsBanner owner={owner} form={form} />
+        <SuggestionsBanner form={form} />
         <ListCard>
           <DetailsTextField
             form={form}
@@ -86,9 +86,9 @@ export function DetailsEditor({ owner, source, formDraft }: DetailsEditorProps):
             keyboardType={NON_LEARNING_KEYBOARD_TYPE}
             returnKeyType="done"
           />
+          <DateField form={form} field="issueDate" />
           <DateField form={form} field="expiryDate" />
           {form.canAddReminder && <ReminderField form={form} />}
-          <DateField form={form} field="issueDate" />
         </ListCard>
         {form.canAddReminder && form.values.isReminderRequested && <NotificationPermissionBanner />}
         <ListCard>

@@ -1,22 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { PageOwner } from '../../core/documents/page';
 import { listUnambiguousSuggestions } from '../../core/suggestions/suggestions';
-import { usePageTexts } from '../../state/use-suggestions';
 import { Banner } from '../../ui/banner';
 import type { DetailsForm } from './use-details-form';
 
-interface SuggestionsBannerProps {
-  readonly owner: PageOwner;
-  readonly form: DetailsForm;
-}
-
 /** Shows that text is being recognized, and offers to accept every suggestion. */
-export function SuggestionsBanner({ owner, form }: SuggestionsBannerProps): ReactNode {
+export function SuggestionsBanner({ form }: { readonly form: DetailsForm }): ReactNode {
   const { t } = useTranslation(['details', 'common']);
-  const { data: pageTexts = [] } = usePageTexts(owner);
-  const isRecognizing = pageTexts.some(({ ocrStatus }) => ocrStatus === 'pending');
+  const { isRecognizing } = form;
   const suggestions = listUnambiguousSuggestions(form.suggestions);
   const acceptAllAction =
     suggestions.length > 1

@@ -18,6 +18,7 @@ export interface DetailsForm {
   readonly details: DocumentDetails;
   readonly invalidFields: readonly (keyof DocumentDetails)[];
   readonly suggestions: readonly Suggestion[];
+  readonly isRecognizing: boolean;
   /** Whether the title is still the one that a scan or an import gave its draft. */
   readonly hasGeneratedTitle: boolean;
   /** Whether the form sets a new expiry date in the future. */
@@ -36,7 +37,7 @@ export function useDetailsForm(
   const details = applyDetailsInput(source.details, input, source.knownTags);
   const { expiryDate } = details;
   const hasGeneratedTitle = 'draftId' in owner && input.title === undefined;
-  const suggestions = useSuggestions(
+  const { suggestions, isRecognizing } = useSuggestions(
     owner,
     hasGeneratedTitle ? { ...details, title: '' } : details,
   );
@@ -48,6 +49,7 @@ export function useDetailsForm(
     details,
     invalidFields: listInvalidFields(details),
     suggestions: suggestions.filter(({ field, value }) => value !== details[field]),
+    isRecognizing,
     hasGeneratedTitle,
     canAddReminder:
       expiryDate !== null && expiryDate > today && expiryDate !== source.details.expiryDate,
