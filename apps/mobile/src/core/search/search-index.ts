@@ -12,7 +12,7 @@ import {
 
 /** Bounds the memory of a transaction that outdates many entries, such as a restore. */
 const BATCH_SIZE = 200;
-/** Above this many stale entries, one merge of the index is faster than FTS5's secure-delete. */
+/** Above this many stale entries, rebuilding the index is faster than FTS5's secure-delete. */
 export const MAX_SECURE_DELETE_COUNT = 100;
 
 const detailsRowSchema = searchFieldColumnsSchema.extend({
@@ -85,8 +85,8 @@ async function reindexStaleEntries(
     await reindexEntries(transaction, JSON.stringify(entryIds.slice(offset, offset + BATCH_SIZE)));
   }
   if (isBulkUpdate) {
-    // The merge rewrites the index without the deleted terms.
-    await transaction.execute(`INSERT INTO ${indexName} (${indexName}) VALUES ('optimize')`);
+    // The faster 'optimize' can keep delete markers, which contain the deleted terms.
+    await transaction.execute(`INSERT INTO ${indexName} (${indexName}) VALUES ('rebuild')`);
     await setSecureDelete(transaction, indexName, true);
   }
   await transaction.execute(`DELETE FROM ${staleTableName}`);
