@@ -214,13 +214,16 @@ test('keeps no word of a document that is purged after a bulk purge', async () =
   expect(await countBlocksWithSecretWord(vault)).toBe(0);
 });
 
-test('keeps no word of a document in a second bulk purge', async () => {
+test('keeps no word of a document after the index shrinks and grows again', async () => {
+  const bulkCount = MAX_SECURE_DELETE_COUNT + 1;
   const vault = await createUnsyncedVault();
-  await addDocumentsWithSecretWord(vault, MAX_SECURE_DELETE_COUNT + 1);
-  await purgeDocuments(vault, (await listDocumentIds(vault)).slice(1));
-  await addDocumentsWithSecretWord(vault, MAX_SECURE_DELETE_COUNT);
+  await addSyntheticDocuments(vault, { documentCount: 2 * bulkCount + 1, wordCount: 3 });
+  const documentIds = await listDocumentIds(vault);
+  await purgeDocuments(vault, documentIds.slice(0, bulkCount));
+  await purgeDocuments(vault, documentIds.slice(-bulkCount));
+  const { otherIds, secretId } = await addDocumentsWithSecretWord(vault, bulkCount);
 
-  await purgeDocuments(vault, await listDocumentIds(vault));
+  await purgeDocuments(vault, [secretId, ...otherIds]);
 
   expect(await countBlocksWithSecretWord(vault)).toBe(0);
 });

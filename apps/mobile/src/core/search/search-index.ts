@@ -12,7 +12,7 @@ import {
 
 /** Bounds the memory of a transaction that outdates many entries, such as a restore. */
 const BATCH_SIZE = 200;
-/** Above this many stale entries, rebuilding the index is faster than FTS5's secure-delete. */
+/** Above this many deleted entries, rebuilding the index is faster than FTS5's secure-delete. */
 export const MAX_SECURE_DELETE_COUNT = 100;
 
 const detailsRowSchema = searchFieldColumnsSchema.extend({
@@ -79,7 +79,11 @@ async function reindexStaleEntries(
     `SELECT DISTINCT entry_id FROM ${staleTableName} ORDER BY entry_id`,
   );
   if (entryIds.length === 0) return;
-  const isBulkUpdate = entryIds.length > MAX_SECURE_DELETE_COUNT;
+  const deletedEntryCount = await transaction.queryValue(
+    z.number(),
+    `SELECT count(*) FROM ${indexName} WHERE rowid IN (SELECT entry_id FROM ${staleTableName})`,
+  );
+  const isBulkUpdate = deletedEntryCount > MAX_SECURE_DELETE_COUNT;
   if (isBulkUpdate) await setSecureDelete(transaction, indexName, false);
   for (let offset = 0; offset < entryIds.length; offset += BATCH_SIZE) {
     await reindexEntries(transaction, JSON.stringify(entryIds.slice(offset, offset + BATCH_SIZE)));

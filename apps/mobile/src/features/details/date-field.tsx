@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DateRow } from '../../components/date-row';
 import { SuggestionChips } from '../../components/suggestion-chips';
-import { Text } from '../../ui/text';
+import { FieldError } from '../../ui/field-error';
 import { fieldStyles } from './field-styles';
 import type { DetailsForm } from './use-details-form';
 
@@ -23,9 +23,7 @@ export function DateField({ form, field }: DateFieldProps): ReactNode {
         onClear={() => form.changeValues({ [field]: null })}
       />
       {form.invalidFields.includes(field) && (
-        <Text role="alert" variant="secondary" color="danger" style={fieldStyles.rowFooter}>
-          {t('errors.expiresBeforeIssue')}
-        </Text>
+        <FieldError message={t('errors.expiresBeforeIssue')} style={fieldStyles.rowFooter} />
       )}
       <SuggestionChips
         field={field}

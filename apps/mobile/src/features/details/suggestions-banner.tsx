@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listUnambiguousSuggestions } from '../../core/suggestions/suggestions';
+import { formatFullDate } from '../../locales/format-date';
 import { Banner } from '../../ui/banner';
 import type { DetailsForm } from './use-details-form';
 
@@ -15,16 +16,22 @@ export function SuggestionsBanner({ form }: { readonly form: DetailsForm }): Rea
       ? { label: t('suggestions.useAll'), onPress: () => form.acceptSuggestions(suggestions) }
       : undefined;
 
+  function getMessage(): string {
+    if (isRecognizing) return t('common:readingText');
+    const count = suggestions.length;
+    // The other chips can push the expiry date's chip off the screen.
+    const expiry = suggestions.find(({ field }) => field === 'expiryDate');
+    return expiry === undefined
+      ? t('suggestions.count', { count })
+      : t('suggestions.countWithExpiry', { count, date: formatFullDate(expiry.value) });
+  }
+
   if (!isRecognizing && acceptAllAction === undefined) return null;
   return (
     <Banner
       tone="brand"
       icon={isRecognizing ? 'scan-outline' : 'sparkles-outline'}
-      message={
-        isRecognizing
-          ? t('common:readingText')
-          : t('suggestions.count', { count: suggestions.length })
-      }
+      message={getMessage()}
       action={acceptAllAction}
     />
   );

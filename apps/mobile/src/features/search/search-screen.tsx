@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -26,6 +25,7 @@ import { StateCard } from '../../ui/state-card';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import { useContentPadding } from '../../ui/use-insets';
+import { VirtualList } from '../../ui/virtual-list';
 import { FilterBar } from './filter-bar';
 import { SearchInput } from './search-input';
 import { SearchResultRow } from './search-result-row';
@@ -96,13 +96,12 @@ export function SearchScreen(): ReactNode {
 
   return (
     <Screen>
-      <FlashList
+      <VirtualList
         data={results}
         keyExtractor={({ document }) => document.id}
         contentContainerStyle={useContentPadding({ hasFloatingBar: true })}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadNextPage}
         ListHeaderComponent={
           <View style={styles.header}>
