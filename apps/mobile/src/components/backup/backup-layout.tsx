@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { BackButton, NavigationBar } from '../../ui/navigation-bar';
@@ -23,7 +22,7 @@ interface BackupLayoutProps {
 /** The frame of every backup and restore step. */
 export function BackupLayout({ heading, footer, children }: BackupLayoutProps): ReactNode {
   const { title, subtitle, onBack } = heading;
-  useBackHandler(useIsFocused() && onBack !== undefined, () => onBack?.());
+  useBackHandler(onBack !== undefined, () => onBack?.());
   const backButton = onBack === undefined ? <RouteBackButton /> : <BackButton onPress={onBack} />;
   return (
     <Screen header={<NavigationBar leading={backButton} />} footer={footer}>

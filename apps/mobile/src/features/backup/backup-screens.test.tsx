@@ -1,6 +1,14 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
-import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  fireEventAsync,
+  renderAsync,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { createCloudDevice, linkTestAccount, TEST_PASSPHRASE } from '../../../test/backup-devices';
 import { createMemoryFile } from '../../../test/fakes/memory-file';
@@ -10,6 +18,7 @@ import { activateTestVault, createFastKdfCrypto, TEST_PIN } from '../../../test/
 import { addTestDocument } from '../../../test/test-documents';
 import { createTestPlatform } from '../../../test/test-platform';
 import { App } from '../../app';
+import { findStagedDirectory } from '../../core/access/vault-directories';
 import { startAutoBackup } from '../../core/backup/auto-backup';
 import { getSyncJob } from '../../core/backup/cloud/sync-job';
 import { uploadBackup } from '../../core/backup/cloud/upload-backup';
@@ -95,16 +104,17 @@ describe('Cloud Backup', () => {
   });
 
   test('repairs a backup that Check my backup finds corrupt', async () => {
-    await openRoute('CloudBackup');
+    const vault = await openRoute('CloudBackup');
     const { objects } = platform.backupService.accounts.get('owner@example.com');
     const [[hash, expectedBytes]] = objects;
     objects.set(hash, Uint8Array.of(1));
     await pressButton(/Check my backup/);
     await fillField('Backup passphrase', TEST_PASSPHRASE);
     await pressButton('Check backup');
-    await pressButton('Repair backup');
-
+    fireEvent.press(await findButton('Repair backup'));
     await screen.findByText('Backed up');
+    await act(() => getSyncJob(vault).requestRun());
+
     expect(objects.get(hash)).toEqual(expectedBytes);
   });
 
@@ -121,11 +131,38 @@ describe('Cloud Backup', () => {
 });
 
 describe('Restore', () => {
+  async function submitOtherVaultFile() {
+    await enterPin();
+    await pressButton(/From a backup file/);
+    await submitPassphrase();
+  }
+
+  async function submitPassphrase() {
+    await fillField('Backup passphrase', TEST_PASSPHRASE);
+    await pressButton('Restore');
+  }
+
   test('says how many documents it drops before it replaces the vault', async () => {
     platform.filePicker.nextFiles.push(await createOtherVaultFile());
     await openRoute('Restore');
-    await enterPin();
-    await pressButton(/From a backup file/);
+    await submitOtherVaultFile();
+
+    expect(
+      await screen.findByText(/^1 document on this phone isn’t in the backup/),
+    ).toBeOnTheScreen();
+  });
+
+  test('counts again after a notification has opened another screen', async () => {
+    platform.filePicker.nextFiles.push(await createOtherVaultFile());
+    await openRestoreInApp();
+    await submitOtherVaultFile();
+    await screen.findByText('Choose a PIN to finish');
+    await act(async () => {
+      const documentId = await addTestDocument(useLockStore.getState().vault);
+      platform.notificationScheduler.tapNotification({ documentId });
+    });
+    await screen.findByRole('heading', { name: 'Test document' });
+    await pressButton('Back');
     await fillField('Backup passphrase', TEST_PASSPHRASE);
     await pressButton('Restore');
 
@@ -133,6 +170,20 @@ describe('Restore', () => {
       await screen.findByText(/^1 document on this phone isn’t in the backup/),
     ).toBeOnTheScreen();
   });
+
+  if (Platform.OS === 'android') {
+    test('deletes the staged files when the back button leaves a failed restore', async () => {
+      platform.fileStore.freeByteCount = 0;
+      platform.filePicker.nextFiles.push(await createOtherVaultFile());
+      await openRoute('Restore');
+      await submitOtherVaultFile();
+      fireEvent.press(await findButton('Replace this vault'));
+      await screen.findByText('The restore didn’t finish');
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      await waitFor(async () => expect(await findStagedDirectory(platform)).toBeNull());
+    });
+  }
 
   test('continues with the picked file after a lock', async () => {
     platform.filePicker.nextFiles.push(await createOtherVaultFile());
