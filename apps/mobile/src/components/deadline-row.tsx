@@ -83,7 +83,7 @@ export function DeadlineRow({ deadline }: DeadlineRowProps): ReactNode {
         subtitle={t(`${isOverdue ? 'overdue' : 'upcoming'}.${kind}`, {
           date: formatDate(date, today),
         })}
-        trailing={<DeadlineBadge date={date} />}
+        badge={<DeadlineBadge date={date} />}
         onPress={() => navigation.navigate('Document', { documentId: document.id })}
       />
       {isOverdue && <OverdueActions deadline={deadline} />}
@@ -95,8 +95,8 @@ const styles = StyleSheet.create({
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.sm,
-    marginTop: -spacing.sm,
+    gap: spacing.sm,
+    marginTop: -spacing.xs,
     paddingLeft: 66,
     paddingBottom: spacing.xs,
   },

@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 
 import type { DocumentSummary } from '../core/documents/document';
@@ -8,10 +8,8 @@ import type { Vault } from '../core/vault/vault';
 import { usePaginatedVaultQuery } from '../state/use-paginated-vault-query';
 import { ListCardItem } from '../ui/card';
 import { useContentPadding } from '../ui/use-insets';
+import { VirtualList } from '../ui/virtual-list';
 import { QueryBoundary } from './query-boundary';
-
-/** FlashList's scroll anchor would follow the first visible row to its index in a new sort order. */
-const NO_SCROLL_ANCHOR = { disabled: true };
 
 interface DocumentListProps {
   /** Must hold every input of `readDocuments`. */
@@ -37,7 +35,7 @@ export function DocumentList({
   useScrollToTop(listRef);
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={documents}
       keyExtractor={(document) => document.id}
@@ -52,7 +50,6 @@ export function DocumentList({
       }
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       contentContainerStyle={contentPadding}
     />
   );

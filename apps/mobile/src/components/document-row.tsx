@@ -96,7 +96,7 @@ export function DocumentRow({
           <DocumentThumbnail hash={document.thumbnailHash} />
         </>
       }
-      trailing={<StatusIndicators document={document} isExpired={isExpired} />}
+      badge={<StatusIndicators document={document} isExpired={isExpired} />}
       onPress={onPress}
       onLongPress={onSelect}
       style={isSelected && styles.selected}

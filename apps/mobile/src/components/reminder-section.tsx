@@ -69,7 +69,6 @@ export function ReminderSection({ document }: { readonly document: Document }): 
     listReminders(database, documentId),
   );
   const expiryReminderAction = useAsyncAction(() => addExpiryReminder(vault, documentId));
-  if (document.deletedAt !== null) return null;
 
   const hasFutureExpiry = expiryDate !== null && expiryDate > today;
   return (

@@ -5,12 +5,15 @@ import { Icon } from './icon';
 import { Text } from './text';
 import { sizes, spacing, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './touchable';
+import { useHasLargeText } from './use-has-large-text';
 
 export interface ListRowProps extends Omit<TouchableProps, 'children'> {
   readonly title: ReactNode;
   readonly subtitle?: ReactNode;
   /** Secondary text at the end of the row. */
   readonly value?: string;
+  /** Shown before `trailing`, or below the subtitle with large text. */
+  readonly badge?: ReactNode;
   readonly leading?: ReactNode;
   readonly trailing?: ReactNode;
   readonly hasChevron?: boolean;
@@ -26,6 +29,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  badge,
   leading,
   trailing,
   hasChevron = false,
@@ -37,6 +41,7 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const rowStyle = [styles.row, leading !== undefined && styles.rowWithLeading, style];
   const content = (
     <>
@@ -51,6 +56,7 @@ export function ListRow({
               {subtitle}
             </Text>
           )}
+          {hasLargeText && <View style={styles.badge}>{badge}</View>}
         </View>
         {value !== undefined && (
           <Text color="secondary" style={styles.value}>
@@ -58,6 +64,7 @@ export function ListRow({
           </Text>
         )}
       </View>
+      {!hasLargeText && badge}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="secondary" />}
     </>
@@ -94,5 +101,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   titles: { flexGrow: 1, maxWidth: '100%' },
+  badge: { alignSelf: 'flex-start' },
   value: { maxWidth: '100%' },
 });

@@ -1,18 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from './button';
 import { IconButton } from './icon-button';
 import { MaxFontScaleContext, Text } from './text';
 import { sizes, spacing } from './theme';
-
-/** Above this scale the bar saves width: its text stops growing, and the back button has no label. */
-const MAX_REGULAR_FONT_SCALE = 1.3;
-
-function useHasLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_REGULAR_FONT_SCALE;
-}
+import { MAX_REGULAR_FONT_SCALE, useHasLargeText } from './use-has-large-text';
 
 interface NavigationBarProps {
   readonly title?: string;

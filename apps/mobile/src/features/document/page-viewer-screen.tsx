@@ -22,7 +22,7 @@ export function PageViewerScreen({ navigation, route }: ScreenProps<'PageViewer'
     query.data &&
     t('pagePosition', { pageNumber: pageIndex + 1, pageCount: query.data.pages.length });
   const closeViewer = (): void => navigation.popTo('Document', route.params);
-  useBackHandler(isFocused, closeViewer);
+  useBackHandler(true, closeViewer);
 
   return (
     <PaletteContext value="dark">

@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +8,7 @@ import type { Page } from '../../core/documents/page';
 import { createStylesHook } from '../../ui/create-styles-hook';
 import { radii } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { VirtualList } from '../../ui/virtual-list';
 
 const ITEM_WIDTH = 52;
 
@@ -31,7 +32,7 @@ export function ThumbnailStrip({ pages, pageIndex, onSelect }: ThumbnailStripPro
 
   return (
     <View style={[styles.strip, { width: pages.length * ITEM_WIDTH }]}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         horizontal
         data={pages}

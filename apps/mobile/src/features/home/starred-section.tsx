@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,11 +11,12 @@ import { SectionHeader } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { VirtualList } from '../../ui/virtual-list';
 
 const THUMBNAIL_HEIGHT = 132;
-const MIN_TILE_WIDTH = 112;
+const MIN_THUMBNAIL_WIDTH = 112;
 /** Fits an ID card. */
-const MAX_TILE_WIDTH = 212;
+const MAX_THUMBNAIL_WIDTH = 212;
 const TILE_MARGIN = 5;
 
 function StarredTile({ document }: { readonly document: DocumentSummary }): ReactNode {
@@ -25,10 +25,11 @@ function StarredTile({ document }: { readonly document: DocumentSummary }): Reac
   const today = useToday();
   const { id, title, expiryDate, pageCount, thumbnailHash, thumbnailAspectRatio } = document;
   // A landscape page widens its tile, so that a card is shown whole.
-  const width = Math.max(
-    MIN_TILE_WIDTH * Math.max(1, useWindowDimensions().fontScale),
-    Math.min(MAX_TILE_WIDTH, Math.round(THUMBNAIL_HEIGHT * thumbnailAspectRatio)),
+  const thumbnailWidth = Math.min(
+    Math.max(Math.round(THUMBNAIL_HEIGHT * thumbnailAspectRatio), MIN_THUMBNAIL_WIDTH),
+    MAX_THUMBNAIL_WIDTH,
   );
+  const width = Math.max(thumbnailWidth, MIN_THUMBNAIL_WIDTH * useWindowDimensions().fontScale);
   const caption =
     expiryDate === null
       ? t('common:pageCount', { count: pageCount })
@@ -41,7 +42,11 @@ function StarredTile({ document }: { readonly document: DocumentSummary }): Reac
       style={[styles.tile, { width }]}
     >
       {thumbnailHash !== null && (
-        <BlobImage kind="thumbnail" hash={thumbnailHash} style={styles.thumbnail} />
+        <BlobImage
+          kind="thumbnail"
+          hash={thumbnailHash}
+          style={[styles.thumbnail, { width: thumbnailWidth }]}
+        />
       )}
       <Text variant="label" numberOfLines={1}>
         {title}
@@ -67,13 +72,12 @@ export function StarredSection({ documents, isTruncated }: StarredSectionProps):
     <View>
       <SectionHeader title={t('common:starred')} action={isTruncated ? seeAllAction : undefined} />
       <View style={styles.fullWidth}>
-        <FlashList
+        <VirtualList
           horizontal
           data={documents}
           keyExtractor={(document) => document.id}
           renderItem={({ item }) => <StarredTile document={item} />}
           showsHorizontalScrollIndicator={false}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.listContent}
         />
       </View>

@@ -7,6 +7,7 @@ import type { IconName } from '../../ui/icon';
 import { IconTile } from '../../ui/icon-tile';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 /** A link to a folder, Unfiled or Trash. */
 export interface FolderLink extends Pick<Folder, 'id' | 'name' | 'documentCount'> {
@@ -34,12 +35,13 @@ interface FolderLinksCardProps {
 
 export function FolderLinksCard({ links, isDisabled }: FolderLinksCardProps): ReactNode {
   const { t } = useTranslation(['library', 'common']);
+  const hasLargeText = useHasLargeText();
   return (
     <ListCard dividerInset="icon">
       {links.map(({ id, name, documentCount, subfolderCount = 0, builtInIcon, onPress }) => (
         <ListRow
           key={id}
-          hasChevron
+          hasChevron={!hasLargeText}
           aria-label={`${name}, ${t('common:documentCount', { count: documentCount })}`}
           title={name}
           titleLineCount={2}

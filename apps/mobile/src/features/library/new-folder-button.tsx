@@ -8,7 +8,7 @@ import { useVault } from '../../state/vault-context';
 import { createStylesHook } from '../../ui/create-styles-hook';
 import { Icon } from '../../ui/icon';
 import { IconButton } from '../../ui/icon-button';
-import { radii } from '../../ui/theme';
+import { radii, sizes } from '../../ui/theme';
 
 export function NewFolderButton({ parentId }: { readonly parentId: string | null }): ReactNode {
   const { t } = useTranslation('library');
@@ -40,8 +40,8 @@ const useStyles = createStylesHook((colors) => ({
   // Ionicons has no glyph of a folder with a plus sign.
   plusSign: {
     position: 'absolute',
-    top: '50%',
-    left: '50%',
+    top: sizes.touchTarget / 2,
+    left: sizes.touchTarget / 2,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
     pointerEvents: 'none',

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -50,7 +50,7 @@ export function SelectionBar({
   const isAllSelected = documentIds.length === selectableIds?.size;
   const isAllStarred = !isEmpty && documentIds.every((id) => starredIds?.has(id));
 
-  useBackHandler(useIsFocused(), onClose);
+  useBackHandler(true, onClose);
   useLayoutEffect(() => {
     navigation.setOptions({ tabBarStyle: { display: 'none' } });
     return () => navigation.setOptions({ tabBarStyle: undefined });

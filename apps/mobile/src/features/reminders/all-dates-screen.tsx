@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,6 +16,7 @@ import { SectionHeader } from '../../ui/section';
 import { StateCard } from '../../ui/state-card';
 import { spacing } from '../../ui/theme';
 import { useContentPadding } from '../../ui/use-insets';
+import { VirtualList } from '../../ui/virtual-list';
 
 function isSameMonth(deadline: Deadline, otherDeadline: Deadline | undefined): boolean {
   return deadline.date.slice(0, 7) === otherDeadline?.date.slice(0, 7);
@@ -31,11 +31,10 @@ export function AllDatesScreen(): ReactNode {
   const deadlines = query.isError ? [] : (query.data ?? []);
   return (
     <Screen header={<NavigationBar leading={<RouteBackButton />} />}>
-      <FlashList
+      <VirtualList
         data={deadlines}
         keyExtractor={getDeadlineKey}
         contentContainerStyle={useContentPadding({ hasFloatingBar: false })}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={loadNextPage}
         ListHeaderComponent={<ScreenTitle title={t('allDates')} subtitle={t('subtitle')} />}
         ListHeaderComponentStyle={styles.sectionEnd}

@@ -9,9 +9,11 @@ import type { DocumentSummary } from '../../core/documents/document';
 import { countDaysUntilPurge } from '../../core/library/trash';
 import { usePlatform } from '../../state/platform-context';
 import { useDocumentActions } from '../../state/use-document-actions';
+import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
 import { TextButton } from '../../ui/text-button';
 import { spacing } from '../../ui/theme';
+import { useHasLargeText } from '../../ui/use-has-large-text';
 
 interface TrashRowProps {
   readonly document: DocumentSummary;
@@ -24,6 +26,8 @@ export function TrashRow({ document, onRequestPurge }: TrashRowProps): ReactNode
   const navigation = useNavigation();
   const nowEpochMs = usePlatform().clock.getEpochMs();
   const { restoreAction } = useDocumentActions([document.id]);
+  const hasLargeText = useHasLargeText();
+  const restoreLabel = t('trash.restoreDocument', { title: document.title });
   const dayCount = countDaysUntilPurge(document.deletedAt ?? nowEpochMs, nowEpochMs);
   return (
     <View style={styles.container}>
@@ -39,11 +43,15 @@ export function TrashRow({ document, onRequestPurge }: TrashRowProps): ReactNode
         onLongPress={onRequestPurge}
         style={styles.row}
       />
-      <TextButton
-        label={t('trash.restore')}
-        accessibilityLabel={t('trash.restoreDocument', { title: document.title })}
-        onPress={restoreAction.run}
-      />
+      {hasLargeText ? (
+        <IconButton icon="arrow-undo-outline" label={restoreLabel} onPress={restoreAction.run} />
+      ) : (
+        <TextButton
+          label={t('trash.restore')}
+          accessibilityLabel={restoreLabel}
+          onPress={restoreAction.run}
+        />
+      )}
     </View>
   );
 }
