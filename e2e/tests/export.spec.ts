@@ -71,6 +71,18 @@ test('a tapped word and a dragged box are still hidden after a lock', async ({ p
   expect(text).not.toMatch(/HL-5520|Harbour/);
 });
 
+test('the Share button stays on screen when the space for the sheet shrinks', async ({ page }) => {
+  await addSampleDocuments(page, ['Passport']);
+  await openExportSheet(page, 'Passport');
+  const shareButton = page.getByRole('button', { name: 'Share 1 page' });
+  // A trial click waits for the opening animation to end.
+  await shareButton.click({ trial: true });
+
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await expect(shareButton).toBeInViewport({ ratio: 1 });
+});
+
 test('documents selected in Library are shared as one PDF, with the ID card on one sheet', async ({
   page,
 }) => {

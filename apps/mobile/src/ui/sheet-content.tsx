@@ -20,7 +20,8 @@ export function SheetContent({ header, footer, children }: SheetContentProps): R
   const columnRef = useRef<View>(null);
   const isKeyboardVisible = useKeyboardHeight() > 0;
   const bottomPadding = useBottomInset() + spacing.sm;
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerContentHeight, setFooterContentHeight] = useState(0);
+  const footerHeight = spacing.md + footerContentHeight + bottomPadding;
   // Above the keyboard, a pinned footer could cover the focused field.
   const isFooterPinned = footer !== undefined && !isKeyboardVisible;
 
@@ -50,15 +51,15 @@ export function SheetContent({ header, footer, children }: SheetContentProps): R
       </BottomSheetScrollView>
       {isFooterPinned && (
         // The sheet takes its height from the scrolled content, so the footer overlaps its padding.
-        <View
-          onLayout={({ nativeEvent }) => setFooterHeight(Math.round(nativeEvent.layout.height))}
-          style={[
-            styles.column,
-            styles.footer,
-            { marginTop: -footerHeight, paddingBottom: bottomPadding },
-          ]}
-        >
-          {footer}
+        <View style={[styles.footer, { marginTop: -footerHeight, paddingBottom: bottomPadding }]}>
+          <View
+            onLayout={({ nativeEvent }) =>
+              setFooterContentHeight(Math.round(nativeEvent.layout.height))
+            }
+            style={styles.column}
+          >
+            {footer}
+          </View>
         </View>
       )}
     </>

@@ -8,7 +8,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStylesHook } from './create-styles-hook';
 import { CloseButton, NavigationBar } from './navigation-bar';
@@ -21,6 +21,7 @@ import { useKeyboardHeight } from './use-insets';
 
 const ANIMATION_CONFIG = { duration: durationsMs.sheet, easing: Easing.out(Easing.cubic) };
 const BACKDROP_OPACITY = 0.45;
+const MIN_TOP_GAP = spacing.sm;
 
 interface SheetProps {
   readonly isOpen: boolean;
@@ -52,6 +53,10 @@ function SheetSurface({
   const styles = useStyles();
   const sheetRef = useRef<BottomSheet>(null);
   const keyboardHeight = useKeyboardHeight();
+  const topInset = useSafeAreaInsets().top;
+  const [hostHeight, setHostHeight] = useState(useSafeAreaFrame().height);
+  // When its container shrinks, BottomSheet ignores a move to position 0. The gap keeps the position positive.
+  const maxSheetHeight = hostHeight - topInset - keyboardHeight - MIN_TOP_GAP;
   const animatedIndex = useSharedValue(-1);
   const backdropOpacity = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, BACKDROP_OPACITY], 'clamp'),
@@ -93,7 +98,10 @@ function SheetSurface({
         onPress={requestClose}
         style={StyleSheet.absoluteFill}
       />
-      <View style={styles.column}>
+      <View
+        style={styles.column}
+        onLayout={({ nativeEvent }) => setHostHeight(nativeEvent.layout.height)}
+      >
         <View style={[styles.keyboardBackground, { height: keyboardHeight }]} />
         <BottomSheet
           ref={sheetRef}
@@ -102,7 +110,8 @@ function SheetSurface({
           accessibilityLabel={null}
           animatedIndex={animatedIndex}
           animationConfigs={ANIMATION_CONFIG}
-          topInset={useSafeAreaInsets().top + spacing.sm}
+          maxDynamicContentSize={maxSheetHeight}
+          topInset={topInset}
           bottomInset={keyboardHeight}
           enablePanDownToClose={isSwipeEnabled}
           activeOffsetY={[-spacing.md, spacing.md]}

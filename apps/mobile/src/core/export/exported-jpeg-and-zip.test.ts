@@ -68,6 +68,16 @@ describe('JPEG', () => {
     const annotated = await exportFile([documentId], { format: 'jpeg', stripsMetadata: false });
     expect(decodeJpeg(annotated.bytes).pixels.equals(decodeJpeg(stripped.bytes).pixels)).toBe(true);
   });
+
+  test('keeps a redaction that makes the image larger than the stored one', async () => {
+    const documentId = await addTestDocument(vault);
+    const [page] = await readPages(documentId);
+    const redactionsByImageHash = {
+      [page!.imageHash]: [{ x: 0.1, y: 0.1, width: 0.3, height: 0.1 }],
+    };
+    const { bytes } = await exportFile([documentId], { format: 'jpeg', redactionsByImageHash });
+    expect(bytes.length).toBeGreaterThan(page!.imageByteCount);
+  });
 });
 
 describe('image size', () => {
