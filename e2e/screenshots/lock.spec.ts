@@ -1,6 +1,6 @@
 import { completeSetup, enterNewPin, enterPin, enterWrongPins } from '../support/access';
 import { captureScreen } from '../support/capture-screen';
-import { addSampleDocuments, advanceTime } from '../support/controls';
+import { addDocuments, addSampleDocuments, advanceTime } from '../support/controls';
 import { expect, test } from '../support/preview-test';
 
 const TWO_WEEKS_MS = 14 * 24 * 3_600_000;
@@ -94,6 +94,34 @@ test('recovery', async ({ page }) => {
   await retryButton.click();
   await expect(page.getByText('storage didn’t respond')).toBeVisible();
   await captureScreen(page, 'recovery-storage-error');
+});
+
+test('erasing', async ({ page }) => {
+  await addDocuments(page, []);
+  await page.evaluate(() => {
+    window.preview.platform.fileStore.deletePath = () => new Promise(() => undefined);
+  });
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Erase vault' }).click();
+  await enterPin(page);
+  await page.getByRole('dialog').getByRole('button', { name: 'Erase vault' }).click();
+  await expect(page.getByText('Erasing your vault')).toBeVisible();
+  await captureScreen(page, 'lock-erasing');
+});
+
+test('render error', async ({ page }) => {
+  await addDocuments(page, []);
+  await expect(page.getByText('No documents yet')).toBeVisible();
+  await page.evaluate(() => {
+    // React logs each error that a boundary catches.
+    Object.assign(console, { error: () => undefined });
+    window.preview.platform.clock.getElapsedMs = () => {
+      throw new Error('The clock is unavailable');
+    };
+  });
+  await page.getByRole('button', { name: 'Lock', exact: true }).click();
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await captureScreen(page, 'lock-render-error');
 });
 
 test('settings', async ({ page }) => {

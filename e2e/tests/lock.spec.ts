@@ -15,7 +15,7 @@ function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
 }
 
-async function leaveAppFor(page: Page, durationMs: number) {
+async function runInBackground(page: Page, durationMs: number) {
   await setAppState(page, 'background');
   await advanceTime(page, durationMs);
   await setAppState(page, 'active');
@@ -40,9 +40,9 @@ test('acceptance 1: setup with PIN 1234 leads to an empty Home', async ({ page }
 test('acceptance 6: 70 s in the background locks, and the app switcher shows no content', async ({
   page,
 }) => {
-  await completeSetup(page);
+  await addDocuments(page, []);
 
-  await leaveAppFor(page, 70_000);
+  await runInBackground(page, 70_000);
   await expect(getHeading(page, 'Enter your PIN')).toBeVisible();
 
   await enterPin(page);
@@ -55,7 +55,7 @@ test('acceptance 7: five wrong PINs block input for 30 s, even after a restart',
   page,
 }) => {
   await page.clock.setFixedTime(Date.now());
-  await completeSetup(page);
+  await addDocuments(page, []);
   await page.getByRole('button', { name: 'Lock' }).click();
   const digitKey = page.getByRole('button', { name: '1', exact: true });
 
@@ -96,7 +96,7 @@ test('shows nothing of a document while locked, and returns to its unsaved form'
   await page.getByRole('button', { name: /^Edit details/ }).click();
   await page.getByRole('textbox', { name: 'Title' }).fill('Drill receipt, unsaved');
 
-  await leaveAppFor(page, 70_000);
+  await runInBackground(page, 70_000);
   await expect(getHeading(page, 'Enter your PIN')).toBeVisible();
   expect(await page.getByRole('main').innerHTML()).not.toMatch(/drill|data:image/i);
 
@@ -108,7 +108,7 @@ test('keeps a file that is picked after the vault has locked', async ({ page }) 
   await addDocuments(page, []);
   const fileChooser = await openFilePicker(page);
 
-  await leaveAppFor(page, 121_000);
+  await runInBackground(page, 121_000);
   await fileChooser.setFiles(getSamplePath('receipt.jpg'));
   await enterPin(page);
 

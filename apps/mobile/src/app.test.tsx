@@ -36,6 +36,12 @@ function setAppState(state: AppLifecycleState) {
   return act(async () => platform.appLifecycle.setState(state));
 }
 
+async function runInBackground(durationMs: number) {
+  await setAppState('background');
+  await act(async () => platform.clock.advanceTime(durationMs));
+  await setAppState('active');
+}
+
 describe('launch', () => {
   test('deletes temporary files', async () => {
     await platform.temporaryFileStore.createFile('Passport.pdf');
@@ -152,6 +158,16 @@ describe('lock screen', () => {
     expect(await screen.findAllByTestId('pin-dot')).toHaveLength(6);
   });
 
+  test('clears a partly entered PIN in the background', async () => {
+    await createLockedVault();
+    await renderApp();
+    await enterPin('123');
+
+    await runInBackground(0);
+
+    expect(screen.getByLabelText('No digits entered')).toBeOnTheScreen();
+  });
+
   test('drops the message of an action that finishes after the lock', async () => {
     await createLockedVault();
     await renderApp();
@@ -221,6 +237,26 @@ describe('forgotten PIN', () => {
       expect(screen.queryByLabelText(/to confirm/)).toBeNull();
     },
   );
+
+  describe('a restore that the device owner has authorized', () => {
+    beforeEach(async () => {
+      await pressButton(/^Restore a backup/);
+      await fireEventAsync.changeText(await screen.findByLabelText(/to confirm/), 'replace');
+      await pressButton('Choose a backup');
+    });
+
+    test('stays open for less than five minutes in the background', async () => {
+      await runInBackground(299_000);
+
+      expect(screen.getByRole('heading', { name: 'Restore a backup' })).toBeOnTheScreen();
+    });
+
+    test('closes after five minutes in the background', async () => {
+      await runInBackground(300_000);
+
+      expect(screen.getByRole('heading', { name: 'Enter your PIN' })).toBeOnTheScreen();
+    });
+  });
 
   test('needs the typed word on a phone without a passcode', async () => {
     platform.biometrics.deviceOwnerResult = 'unavailable';

@@ -1,5 +1,5 @@
 import { Duration } from 'luxon';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_FAILED_ATTEMPTS } from '../core/access/lockout';
@@ -37,11 +37,20 @@ export function CurrentPinEntry({
   ...entryProps
 }: CurrentPinEntryProps): ReactNode {
   const { t } = useTranslation('lock');
-  const { haptics } = usePlatform();
+  const { appLifecycle, haptics } = usePlatform();
   const { pinLength, lockout } = useSettingsStore();
   const lockoutSeconds = useLockoutCountdown();
   const [pin, setPin] = useState('');
   const [failure, setFailure] = useState<'wrongPin' | 'checkFailed' | null>(null);
+
+  // Digits left on screen would shorten the next person's guess.
+  useEffect(
+    () =>
+      appLifecycle.subscribeToState((state) => {
+        if (state === 'background') setPin('');
+      }),
+    [appLifecycle],
+  );
 
   function showFailure(newFailure: typeof failure): void {
     haptics.playFeedback('error');

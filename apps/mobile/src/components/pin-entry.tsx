@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -49,7 +50,7 @@ export function PinEntry({
   const isCompact = useSafeAreaFrame().height - top - bottom < MIN_REGULAR_HEIGHT;
   const announcement = message.isError ? (message.announcement ?? message.text) : title;
 
-  useBackHandler(onBack !== undefined, () => onBack?.());
+  useBackHandler(useIsFocused() && onBack !== undefined, () => onBack?.());
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);

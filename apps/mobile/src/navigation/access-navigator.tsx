@@ -8,6 +8,7 @@ import { SetupScreen } from '../features/setup/setup-screen';
 import { WelcomeScreen } from '../features/setup/welcome-screen';
 import { restoreScreens } from './restore-screens';
 import { Stack, StackNavigator } from './stack';
+import { useAccessFlowTimeout } from './use-access-flow-timeout';
 
 const SCREENS_BY_STATUS = {
   setup: (
@@ -32,6 +33,7 @@ export function AccessNavigator({
 }: {
   readonly status: keyof typeof SCREENS_BY_STATUS;
 }): ReactNode {
+  useAccessFlowTimeout();
   return (
     <StackNavigator>
       {SCREENS_BY_STATUS[status]}

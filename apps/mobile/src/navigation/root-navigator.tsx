@@ -1,4 +1,4 @@
-import { NavigationContainer, type NavigationState } from '@react-navigation/native';
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { startBackgroundJobs } from '../core/session/start-background-jobs';
@@ -6,6 +6,7 @@ import type { Vault } from '../core/vault/vault';
 import { useLockStore } from '../state/lock-store';
 import { VaultProvider } from '../state/vault-context';
 import { AccessNavigator } from './access-navigator';
+import { removeNestedParams } from './navigation-state';
 import { NotificationCoordinator } from './notification-coordinator';
 import { useNavigationTheme } from './use-navigation-theme';
 import { VaultNavigator } from './vault-navigator';
@@ -15,15 +16,7 @@ const DOCUMENT_TITLE_OPTIONS = { enabled: false };
 interface UnlockedRootProps {
   readonly vault: Vault;
   /** Keyed by vault directory, so that a state survives a lock but not an erase or a restore. */
-  readonly navigationStates: Map<string, NavigationState | undefined>;
-}
-
-/** A new container would apply a nested navigator's `screen` parameter again, over its stored state. */
-function removeNestedParams(state: NavigationState): NavigationState {
-  const routes = state.routes.map((route) =>
-    route.state === undefined ? route : { ...route, params: undefined },
-  );
-  return { ...state, routes };
+  readonly navigationStates: Map<string, InitialState | undefined>;
 }
 
 function UnlockedRoot({ vault, navigationStates }: UnlockedRootProps): ReactNode {

@@ -2,14 +2,21 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { readFilesRecursively } from '../../../test/node/read-files';
 import { activateTestVault, createFastKdfPorts } from '../../../test/test-access';
-import { addTestDocument } from '../../../test/test-documents';
+import { createBlankJpeg } from '../../../test/test-images';
 import type { TestPorts } from '../../../test/test-ports';
+import { createBlankDetails } from '../documents/document';
 import { updateDocumentDetails } from '../documents/document-repository';
 import { listPages } from '../documents/page-repository';
 import { purgeDocument, trashDocuments } from '../library/trash';
+import { recognizePendingPages } from '../ocr/ocr-queue';
 import type { Ports } from '../ports/platform';
+import { addPhotoPage } from '../scanning/add-page';
+import { createDraft } from '../scanning/drafts';
+import { saveDraft } from '../scanning/save-draft';
+import type { Vault } from './vault';
 
 const PIN = '73519046';
+const OCR_WORD = 'screwdriver';
 const JPEG_HEADER = Buffer.from('ffd8ffe000104a464946', 'hex');
 
 const writtenPaths = new Set<string>();
@@ -17,6 +24,7 @@ const writtenChunks: Uint8Array[] = [];
 let writtenBytes: Buffer;
 let vaultKey: Buffer;
 let imageBytes: Buffer;
+let ocrBytes: Buffer;
 
 function recordWrite(path: string, bytes: Uint8Array) {
   writtenPaths.add(path);
@@ -25,7 +33,7 @@ function recordWrite(path: string, bytes: Uint8Array) {
 
 /** Records every write, including files that are later deleted, such as SQLite's journal. */
 function createRecordingPorts(ports: TestPorts): Ports {
-  const { database, fileStore, secureStore } = ports;
+  const { database, fileStore, secureStore, temporaryFileStore } = ports;
   function recordFiles() {
     for (const [path, bytes] of readFilesRecursively(fileStore.rootDirectory))
       recordWrite(path, bytes);
@@ -39,6 +47,13 @@ function createRecordingPorts(ports: TestPorts): Ports {
         recordWrite(path, bytes);
         return fileStore.writeFile(path, bytes);
       },
+    },
+    temporaryFileStore: {
+      ...temporaryFileStore,
+      createFile: async (path) => ({
+        appendBytes: async (bytes) => recordWrite(path, bytes),
+        close: () => Promise.resolve(),
+      }),
     },
     secureStore: {
       ...secureStore,
@@ -63,16 +78,27 @@ function createRecordingPorts(ports: TestPorts): Ports {
   };
 }
 
-beforeAll(async () => {
-  const vault = await activateTestVault(createRecordingPorts(await createFastKdfPorts()), PIN);
-  const details = { title: 'Workshop receipt', docNumber: 'INV-20417781', tags: ['guarantee'] };
-  const documentId = await addTestDocument(vault, {
-    ...details,
-    pageTexts: ['Cordless screwdriver'],
+async function scanDocument(vault: Vault) {
+  const draftId = await createDraft(vault);
+  const photoBytes = createBlankJpeg(vault.ports.skia);
+  await addPhotoPage(vault, { draftId, imageBytes: photoBytes, origin: 'camera' });
+  await recognizePendingPages(vault);
+  return saveDraft(vault, draftId, {
+    ...createBlankDetails('Workshop receipt'),
+    docNumber: 'INV-20417781',
+    tags: ['guarantee'],
   });
+}
+
+beforeAll(async () => {
+  const ports = await createFastKdfPorts();
+  ports.textRecognizer.text = `Cordless ${OCR_WORD}`;
+  const vault = await activateTestVault(createRecordingPorts(ports), PIN);
+  const documentId = await scanDocument(vault);
   await updateDocumentDetails(vault, documentId, { notes: 'Bought for the kitchen' });
   const [page] = await listPages(vault.database, { documentId });
   imageBytes = Buffer.from(await vault.blobs.readBlob('image', page?.blobs.image.hash ?? ''));
+  ocrBytes = Buffer.from(await vault.blobs.readBlob('ocr', page?.blobs.ocr?.hash ?? ''));
   vaultKey = Buffer.from(vault.getVaultKey());
   await trashDocuments(vault, [documentId]);
   await purgeDocument(vault, documentId);
@@ -87,13 +113,17 @@ test.each(['vault.db', 'vault.db-journal', '.partial', 'paperlatch.access'])(
   },
 );
 
+test('stores the recognized text of the scanned page', () => {
+  expect(ocrBytes.includes(OCR_WORD)).toBe(true);
+});
+
 test.each([
   ['title', 'Workshop'],
   ['indexed title', 'workshop'],
   ['document number', '20417781'],
   ['tag', 'guarantee'],
   ['note', 'kitchen'],
-  ['OCR word', 'screwdriver'],
+  ['OCR word', OCR_WORD],
   ['table name', 'document_tags'],
   ['SQLite header', 'SQLite format 3'],
   ['PIN', PIN],

@@ -5,11 +5,16 @@ import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react
 import { enterPin } from '../../../test/enter-pin';
 import { completeSetup } from '../../../test/lock-store-driver';
 import { pressButton } from '../../../test/screen-queries';
-import { activateTestVault, createFastKdfCrypto, WRONG_PIN } from '../../../test/test-access';
+import {
+  activateTestVault,
+  createFastKdfCrypto,
+  TEST_PIN,
+  WRONG_PIN,
+} from '../../../test/test-access';
 import { createTestPlatform, type TestPlatform } from '../../../test/test-platform';
 import { App } from '../../app';
 import type { AppLifecycleState } from '../../core/ports/app-lifecycle';
-import { eraseVault } from '../../state/lock-store';
+import { eraseVault, unlockWithPin } from '../../state/lock-store';
 
 /** The tab navigator updates its state from a timer after a switch. */
 const TAB_TRANSITION_MS = 100;
@@ -22,7 +27,8 @@ beforeEach(async () => {
   const vault = await activateTestVault(platform);
   await vault.close();
   await renderAsync(<App platform={platform} />);
-  await enterPin();
+  await screen.findByText('Enter your PIN');
+  await act(() => unlockWithPin(platform, TEST_PIN));
   await pressControl('Settings', 'tab');
   await act(() => setTimeout(TAB_TRANSITION_MS));
 });
