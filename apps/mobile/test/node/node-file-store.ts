@@ -1,5 +1,5 @@
-import { statSync } from 'node:fs';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdirSync, statSync } from 'node:fs';
+import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
 import type { FileStore } from '../../src/core/ports/file-store';
@@ -23,14 +23,15 @@ export function createNodeFileStore(rootDirectory: string, isDurable = true): No
     freeByteCount: DEFAULT_FREE_BYTE_COUNT,
     readFile: async (path) => (getByteCount(path) === null ? null : readFile(resolvePath(path))),
     async writeFile(path, bytes) {
-      await mkdir(dirname(resolvePath(path)), { recursive: true });
+      // Synchronous, as in the phone's adapter.
+      mkdirSync(dirname(resolvePath(path)), { recursive: true });
       await writeFile(resolvePath(path), bytes, { flush: isDurable });
     },
     renameFile: (sourcePath, targetPath) =>
       rename(resolvePath(sourcePath), resolvePath(targetPath)),
     deletePath: (path) => rm(resolvePath(path), { recursive: true, force: true }),
     async createDirectory(path) {
-      await mkdir(resolvePath(path), { recursive: true });
+      mkdirSync(resolvePath(path), { recursive: true });
     },
     listDirectory: async (path) => (getByteCount(path) === null ? [] : readdir(resolvePath(path))),
     getFileByteCount: async (path) => getByteCount(path),
