@@ -51,7 +51,7 @@ export interface TestPorts extends Ports {
 
 /**
  * Creates one simulated device: real crypto, SQLite files and Skia, and a fake for each OS service.
- * Without `rootDirectory` the files are temporary, and writes skip fsync, which no test can observe.
+ * Without `rootDirectory` the files are temporary, and writes skip fsync.
  */
 export async function createTestPorts(rootDirectory?: string): Promise<TestPorts> {
   const isDurable = rootDirectory !== undefined;

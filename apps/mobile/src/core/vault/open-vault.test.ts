@@ -2,6 +2,7 @@ import { beforeEach, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import { hashFilesRecursively } from '../../../test/node/read-files';
+import { createTemporaryDirectory } from '../../../test/node/temporary-directory';
 import { createTestPorts, type TestPorts } from '../../../test/test-ports';
 import { SCHEMA_VERSION } from '../schema/migrations';
 import { createVault, generateVaultCredentials, openVault } from './open-vault';
@@ -14,7 +15,8 @@ let credentials: VaultCredentials;
 let databasePath: string;
 
 beforeEach(async () => {
-  ports = await createTestPorts();
+  // Without an explicit directory, the test database overrides `PRAGMA synchronous`.
+  ports = await createTestPorts(createTemporaryDirectory());
   credentials = generateVaultCredentials(ports.crypto);
   databasePath = getDatabasePath(credentials.directoryName);
   const vault = await createVault(ports, credentials);
