@@ -8,8 +8,7 @@ import { StatusCard } from '../../components/backup/status-card';
 import type { AccountSession } from '../../core/backup/cloud/account-session';
 import { keepThisDevice } from '../../core/backup/cloud/cloud-actions';
 import type { CloudStatus } from '../../core/backup/cloud/cloud-status';
-import { readConflict, type Conflict } from '../../core/backup/cloud/conflict';
-import { hasDataLoss } from '../../core/backup/snapshot-comparison';
+import { mayLoseRemoteData, readConflict, type Conflict } from '../../core/backup/cloud/conflict';
 import { formatBackupError } from '../../locales/format-backup-error';
 import { formatPastInstant } from '../../locales/format-date';
 import { joinLabels } from '../../locales/join-labels';
@@ -61,10 +60,14 @@ function ConflictChoice({ session, conflict }: ConflictChoiceProps): ReactNode {
           <ListRow
             leading={<IconTile icon="cloud-outline" />}
             title={t('conflict.remote')}
-            subtitle={joinLabels([
-              t('common:documentCount', { count: remote.documentCount }),
-              t('source.createdAt', { time: formatTime(remote.createdAt) }),
-            ])}
+            subtitle={
+              remote === null
+                ? t('conflict.unreadable')
+                : joinLabels([
+                    t('common:documentCount', { count: remote.documentCount }),
+                    t('source.createdAt', { time: formatTime(remote.createdAt) }),
+                  ])
+            }
           />
         </ListCard>
         <Button
@@ -76,7 +79,7 @@ function ConflictChoice({ session, conflict }: ConflictChoiceProps): ReactNode {
           variant="outlined"
           label={t('conflict.keepLocal')}
           isBusy={keepAction.isPending}
-          onPress={hasDataLoss(remoteLoss) ? () => setIsSheetOpen(true) : keepAction.run}
+          onPress={mayLoseRemoteData(conflict) ? () => setIsSheetOpen(true) : keepAction.run}
         />
       </StatusCard>
       <DataLossSheet

@@ -2,9 +2,10 @@ import { InvalidBackupError } from '@paperlatch/backup-protocol';
 
 import type { KeySlot } from '../../access/key-slot';
 import type { Vault } from '../../vault/vault';
+import { CorruptObjectsError } from '../backup-errors';
 import { openBackupWithKey } from '../backup-reader';
-import { decodeSnapshot } from '../snapshot';
-import { computeDataLoss, type DataLoss } from '../snapshot-comparison';
+import { decodeSnapshot, type Snapshot } from '../snapshot';
+import { computeDataLoss, hasDataLoss, NO_DATA_LOSS, type DataLoss } from '../snapshot-comparison';
 import { querySnapshotBytes } from '../snapshot-queries';
 import type { AccountSession } from './account-session';
 import { openCloudSource } from './cloud-source';
@@ -13,7 +14,8 @@ import { readCloudState } from './cloud-state';
 export interface Conflict {
   readonly manifestHash: string;
   readonly local: { readonly changedAt: number | null; readonly documentCount: number };
-  readonly remote: { readonly createdAt: number; readonly documentCount: number };
+  /** `null` if the envelope is corrupt. */
+  readonly remote: { readonly createdAt: number; readonly documentCount: number } | null;
   /** `rolledBack` means a generation below the highest that this vault has seen. */
   readonly cause: 'otherDevice' | 'otherVault' | 'rolledBack' | 'corrupt';
   /** The slot of a later backup of this vault, whose passphrase may have been changed. */
@@ -22,8 +24,17 @@ export interface Conflict {
   readonly remoteLoss: DataLoss;
 }
 
-/** Compares the vault with the server's current backup. */
-export async function readConflict(vault: Vault, session: AccountSession): Promise<Conflict> {
+function summarizeSnapshot(snapshot: Snapshot): Conflict['local'] {
+  const documents = snapshot.documents.filter((document) => document.deletedAt === null);
+  const changedAt = documents.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt), 0);
+  return { changedAt: documents.length > 0 ? changedAt : null, documentCount: documents.length };
+}
+
+async function compareWithCloud(
+  vault: Vault,
+  session: AccountSession,
+  localSnapshot: Snapshot,
+): Promise<Omit<Conflict, 'local'>> {
   const { ports, database, lockSignal } = vault;
   const source = await openCloudSource(ports, session, lockSignal);
   const backup = await openBackupWithKey(
@@ -35,17 +46,10 @@ export async function readConflict(vault: Vault, session: AccountSession): Promi
     if (error instanceof InvalidBackupError) return null;
     throw error;
   });
-  const localSnapshot = decodeSnapshot(await querySnapshotBytes(database));
-  const documents = localSnapshot.documents.filter((document) => document.deletedAt === null);
-  const changedAt = documents.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt), 0);
-  const { createdAt, documentCount } = source.envelope.header;
-  const summary = {
-    manifestHash: source.manifestHash,
-    local: { changedAt: documents.length > 0 ? changedAt : null, documentCount: documents.length },
-    remote: { createdAt, documentCount },
-  };
+  const { vaultId, createdAt, documentCount } = source.envelope.header;
+  const summary = { manifestHash: source.manifestHash, remote: { createdAt, documentCount } };
   if (backup === null) {
-    const cause = source.envelope.header.vaultId === vault.id ? 'corrupt' : 'otherVault';
+    const cause = vaultId === vault.id ? 'corrupt' : 'otherVault';
     return { ...summary, cause, remoteLoss: { documentCount, editCount: 0 } };
   }
   const { lastBackup } = await readCloudState(database, session);
@@ -56,4 +60,22 @@ export async function readConflict(vault: Vault, session: AccountSession): Promi
     laterPassphraseSlot: isRolledBack ? undefined : backup.manifest.passphraseSlot,
     remoteLoss: computeDataLoss(backup.snapshot, localSnapshot),
   };
+}
+
+/** Compares the vault with the server's current backup. */
+export async function readConflict(vault: Vault, session: AccountSession): Promise<Conflict> {
+  const localSnapshot = decodeSnapshot(await querySnapshotBytes(vault.database));
+  const local = summarizeSnapshot(localSnapshot);
+  try {
+    return { local, ...(await compareWithCloud(vault, session, localSnapshot)) };
+  } catch (error) {
+    const manifestHash = error instanceof CorruptObjectsError ? error.hashes[0] : undefined;
+    if (manifestHash === undefined) throw error;
+    return { local, manifestHash, remote: null, cause: 'corrupt', remoteLoss: NO_DATA_LOSS };
+  }
+}
+
+/** Returns `false` only if the cloud backup was read, and holds nothing that this vault lacks. */
+export function mayLoseRemoteData({ cause, remoteLoss }: Conflict): boolean {
+  return cause === 'otherVault' || cause === 'corrupt' || hasDataLoss(remoteLoss);
 }

@@ -14,7 +14,9 @@ import { CorruptObjectsError } from '../backup-errors';
 import { verifyBackup } from '../backup-reader';
 import { readBackupSummary } from '../backup-summary';
 import { queryDocumentBlobs } from '../snapshot-queries';
+import { keepThisDevice } from './cloud-actions';
 import { recordCorruption } from './cloud-state';
+import { readConflict } from './conflict';
 import { getSyncJob } from './sync-job';
 import { uploadBackup } from './upload-backup';
 
@@ -98,6 +100,14 @@ test('does not report corruption for an object that a later backup deleted', asy
   await runAutoBackup();
   account.objects.delete(blobHashes[0]);
   await expect(verifyBackup(earlierBackup)).rejects.toMatchObject({ code: 'manifestChanged' });
+});
+
+test('lets another device replace a corrupt envelope', async () => {
+  account.manifest.bytes = CORRUPT_BYTES;
+  const { vault, session } = await createCloudDevice(['Passport'], device.ports.backupService);
+  await keepThisDevice(vault, session, await readConflict(vault, session));
+  await getSyncJob(vault).requestRun();
+  expect(await readBackupSummary(vault)).toMatchObject({ status: 'backedUp' });
 });
 
 test('ignores corruption in another account', async () => {
