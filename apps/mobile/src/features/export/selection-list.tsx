@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,6 +8,7 @@ import { i18n } from '../../locales/i18n';
 import { usePlatform } from '../../state/platform-context';
 import { TextButton } from '../../ui/text-button';
 import { spacing } from '../../ui/theme';
+import { VirtualList } from '../../ui/virtual-list';
 import { SelectionTile, useTileHeight, type SelectionItem } from './selection-tile';
 import type { ExportFormProps } from './use-export-form';
 
@@ -58,7 +58,7 @@ export function SelectionList({ form, onChange }: ExportFormProps): ReactNode {
 
   return (
     <View style={[styles.list, { height: useTileHeight() }]}>
-      <FlashList
+      <VirtualList
         horizontal
         data={items}
         extraData={values}
