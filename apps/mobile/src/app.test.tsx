@@ -4,6 +4,7 @@ import { enterPin } from '../test/enter-pin';
 import { pressButton } from '../test/screen-queries';
 import { activateTestVault, createFastKdfCrypto, TEST_PIN, WRONG_PIN } from '../test/test-access';
 import { createTestPlatform, type TestPlatform } from '../test/test-platform';
+import { waitForTabTransition } from '../test/wait-for-tab-transition';
 import { App } from './app';
 import { ACCESS_RECORD_KEY } from './core/access/access-record';
 import { enableBiometricUnlock } from './core/access/biometric-unlock';
@@ -30,6 +31,12 @@ async function createLockedVault({ pin = TEST_PIN, hasBiometrics = false } = {})
 
 function findHeading(name: string) {
   return screen.findByRole('heading', { name });
+}
+
+async function findHomeHeading() {
+  const heading = await findHeading('Home');
+  await waitForTabTransition();
+  return heading;
 }
 
 function setAppState(state: AppLifecycleState) {
@@ -143,7 +150,7 @@ describe('setup', () => {
     expect(screen.queryByRole('switch')).toBeNull();
 
     await pressButton('Create my vault');
-    await findHeading('Home');
+    await findHomeHeading();
 
     expect(platform.secureStore.authenticatedItems.size).toBe(0);
   });
@@ -183,13 +190,14 @@ describe('lock screen', () => {
 
     await renderApp();
 
-    expect(await findHeading('Home')).toBeOnTheScreen();
+    expect(await findHomeHeading()).toBeOnTheScreen();
   });
 
   test('after the Lock button, prompts only once the user has left and returned', async () => {
     await createLockedVault({ hasBiometrics: true });
     const showPrompt = jest.spyOn(platform.secureStore, 'getAuthenticatedItem');
     await renderApp();
+    await findHomeHeading();
 
     await pressButton('Lock');
     await screen.findByLabelText('Unlock with Face ID');
@@ -197,7 +205,7 @@ describe('lock screen', () => {
 
     await setAppState('background');
     await setAppState('active');
-    expect(await findHeading('Home')).toBeOnTheScreen();
+    expect(await findHomeHeading()).toBeOnTheScreen();
   });
 
   test('explains why it needs the PIN after 14 days', async () => {

@@ -1,7 +1,5 @@
-import { setTimeout as delay } from 'node:timers/promises';
-
 import { NavigationContainer } from '@react-navigation/native';
-import { act, renderAsync } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 
 import { AppProviders } from '../src/components/app-providers';
 import type { Vault } from '../src/core/vault/vault';
@@ -11,9 +9,7 @@ import { hideSnackbar } from '../src/state/snackbar-store';
 import { VaultProvider } from '../src/state/vault-context';
 import { createTestPlatform, type TestPlatform } from './test-platform';
 import { createTestVault } from './test-vault';
-
-/** The tab navigator updates its state from a 32 ms timer after it mounts. */
-const TAB_TRANSITION_MS = 50;
+import { waitForTabTransition } from './wait-for-tab-transition';
 
 export interface TestDevice {
   readonly platform: TestPlatform;
@@ -43,5 +39,5 @@ export async function renderRoute<Name extends keyof StackRoutes>(
       </VaultProvider>
     </AppProviders>,
   );
-  await act(() => delay(TAB_TRANSITION_MS));
+  await waitForTabTransition();
 }

@@ -69,7 +69,7 @@ export function PinEntry({
             role="heading"
             variant="itemTitle"
             align="center"
-            style={[styles.title, !isCompact && styles.regularTitle]}
+            style={[styles.title, isCompact ? styles.compactTitle : styles.regularTitle]}
           >
             {title}
           </Text>
@@ -106,6 +106,7 @@ const styles = StyleSheet.create({
   backButton: { position: 'absolute', top: spacing.md, left: spacing.lg, zIndex: 1 },
   prompt: { alignItems: 'center', gap: 6 },
   title: { marginHorizontal: sizes.touchTarget },
+  compactTitle: { marginBottom: spacing.sm },
   regularTitle: { marginTop: spacing.md },
   message: {
     marginBottom: spacing.sm,

@@ -1,5 +1,3 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { act, fireEventAsync, renderAsync, screen } from '@testing-library/react-native';
 
 import { enterPin } from '../../../test/enter-pin';
@@ -12,12 +10,10 @@ import {
   WRONG_PIN,
 } from '../../../test/test-access';
 import { createTestPlatform, type TestPlatform } from '../../../test/test-platform';
+import { waitForTabTransition } from '../../../test/wait-for-tab-transition';
 import { App } from '../../app';
 import type { AppLifecycleState } from '../../core/ports/app-lifecycle';
 import { eraseVault, unlockWithPin } from '../../state/lock-store';
-
-/** The tab navigator updates its state from a timer after a switch. */
-const TAB_TRANSITION_MS = 100;
 
 let platform: TestPlatform;
 
@@ -30,7 +26,7 @@ beforeEach(async () => {
   await screen.findByText('Enter your PIN');
   await act(() => unlockWithPin(platform, TEST_PIN));
   await pressControl('Settings', 'tab');
-  await act(() => setTimeout(TAB_TRANSITION_MS));
+  await waitForTabTransition();
 });
 
 function findHeading(name: string) {
