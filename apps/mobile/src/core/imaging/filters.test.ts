@@ -3,6 +3,8 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { loadNodeSkia } from '../../../test/node/node-skia';
 import { createTestJpeg, decodeTestImage } from '../../../test/test-images';
 import type { PageFilter } from '../documents/page';
+import { FULL_FRAME_CORNERS } from '../geometry/shapes';
+import { insetCorners } from '../scanning/inset-corners';
 import { mapChannels, type Rgb } from './plane';
 import { IDENTITY_EDITS, renderPageImage } from './render-page';
 
@@ -100,6 +102,37 @@ describe('Enhanced', () => {
     );
 
     expect(getColorDistance(card.getColor(0.5, 0.2), [50, 50, 55])).toBeLessThan(25);
+  });
+});
+
+describe('Enhanced at the side of a crop', () => {
+  /** Returns the resulting color of a dark area whose width at the height `y` is `getWidth(y)`. */
+  async function renderSideArea(getWidth: (y: number) => number) {
+    const skia = await loadNodeSkia();
+    const sourceBytes = createTestJpeg(skia, { width: 226, height: 320 }, (x, y) =>
+      x < getWidth(y) ? [70, 40, 20] : [210, 210, 210],
+    );
+    const edits = {
+      corners: insetCorners(FULL_FRAME_CORNERS, 0.001),
+      rotation: 0,
+      filter: 'enhanced',
+    } as const;
+    return decodeTestImage(skia, renderPageImage(skia, sourceBytes, edits).bytes).getColor(
+      0.005,
+      0.5,
+    );
+  }
+
+  test('whitens the table beside a curled edge', async () => {
+    expect(await renderSideArea((y) => 0.05 * Math.sin(Math.PI * y))).toEqual([255, 255, 255]);
+  });
+
+  test.each([
+    ['line of text', (y: number) => (y % 0.06 < 0.05 ? 0.012 : 0)],
+    ['band', () => 0.05],
+    ['tab', (y: number) => (Math.abs(y - 0.5) < 0.15 ? 0.05 : 0)],
+  ])('keeps a printed %s', async (_name, getWidth) => {
+    expect((await renderSideArea(getWidth))[0]).toBeLessThan(120);
   });
 });
 

@@ -1,10 +1,12 @@
-import { closePlane } from './morphology';
+import type { Point } from '../geometry/shapes';
+import { findBorderGaps } from './border-gaps';
+import { closeChannels } from './morphology';
 import { classifyMaterial, type PageMaterial } from './page-material';
 import {
   averageCells,
   computeLuma,
   createPlane,
-  expandCells,
+  fillCells,
   getPercentile,
   mapChannels,
   mapPlane,
@@ -36,6 +38,8 @@ export interface Lighting {
   readonly reflectance: Plane;
   /** The lowest reflectance in any channel of a printed area, from 0 to 1. */
   readonly minAreaReflectance: number;
+  /** The polygons, in fractions of the page, in which the table shows. */
+  readonly borderGaps: readonly Point[][];
 }
 
 function dividePlanes(dividend: Plane, divisor: Plane): Plane {
@@ -63,20 +67,23 @@ function excludeTint(background: Rgb<Plane>): Rgb<Plane> {
 }
 
 function estimateIllumination(page: Rgb<Plane>, luma: Plane): Omit<Lighting, 'reflectance'> {
-  const background = mapChannels(page, (channel) => closePlane(channel, TEXT_RADIUS_PX));
+  const background = closeChannels(page, luma, TEXT_RADIUS_PX);
   const cells = mapChannels(background, (channel) => averageCells(channel, CELL_SIZE_PX));
   const cellMask = findPrintedAreas(cells);
   const material = classifyMaterial(luma, cells, cellMask);
   if (material === 'darkCard') {
-    return { material, illumination: createUniformIllumination(luma), minAreaReflectance: 0 };
+    return {
+      material,
+      illumination: createUniformIllumination(luma),
+      minAreaReflectance: 0,
+      borderGaps: [],
+    };
   }
 
   const blankCells = mapChannels(cells, (channel) => inpaintPlane(channel, cellMask));
-  const mask = expandCells(cellMask, CELL_SIZE_PX, luma).values;
-  const blankPage = mapChannels(background, (channel, channelIndex) => {
-    const inpainted = expandCells(blankCells[channelIndex], CELL_SIZE_PX, luma).values;
-    return mapPlane(channel, (value, index) => (mask[index] === 1 ? inpainted[index]! : value));
-  });
+  const blankPage = mapChannels(background, (channel, channelIndex) =>
+    fillCells(channel, blankCells[channelIndex], cellMask, CELL_SIZE_PX),
+  );
   const areaLevels = mapChannels(cells, (channel, channelIndex) =>
     getPercentile(dividePlanes(channel, blankCells[channelIndex]).values, MIN_AREA_FRACTION),
   );
@@ -84,6 +91,7 @@ function estimateIllumination(page: Rgb<Plane>, luma: Plane): Omit<Lighting, 're
     material,
     illumination: material === 'paper' ? blankPage : excludeTint(blankPage),
     minAreaReflectance: Math.min(...areaLevels) / 255,
+    borderGaps: material === 'paper' ? findBorderGaps(page, blankPage) : [],
   };
 }
 

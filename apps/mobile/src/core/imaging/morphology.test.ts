@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { closePlane, dilatePlane, erodePlane } from './morphology';
+import { closeChannels, closePlane, dilatePlane, erodePlane } from './morphology';
 import { mapPlane, type Plane } from './plane';
 
 const radii = fc.integer({ min: 1, max: 4 });
@@ -42,4 +42,18 @@ test('closing erases a thin stroke and keeps a step', () => {
   expect([...closePlane({ width: 9, height: 1, values }, 1).values]).toEqual([
     200, 200, 200, 200, 200, 90, 90, 90, 90,
   ]);
+});
+
+test('closing gray channels together equals closing each one', () => {
+  fc.assert(
+    fc.property(planes, radii, (plane, radiusPx) => {
+      const closedPlane = closePlane(plane, radiusPx);
+
+      expect(closeChannels([plane, plane, plane], plane, radiusPx)).toEqual([
+        closedPlane,
+        closedPlane,
+        closedPlane,
+      ]);
+    }),
+  );
 });

@@ -18,8 +18,10 @@ const LUMA_BAND_WIDTH = 16;
 const MAX_PAPER_CHROMA_DEVIATION = 1.6;
 /** ISO/IEC 7810 ID-1. */
 const CARD_ASPECT_RATIO = 85.6 / 53.98;
-const CARD_ASPECT_TOLERANCE = 0.08;
+const CARD_ASPECT_TOLERANCE = 0.05;
 const MIN_PORTRAIT_AREA_FRACTION = 0.07;
+/** A printed area within this fraction of the border can be the table. */
+const BORDER_FRACTION = 0.1;
 
 /** Counts the pixels of thin strokes that are lighter (`sign` 1) or darker (-1) than the page's median. */
 function countStrokePixels({ values, width }: Plane, medianLuma: number, sign: 1 | -1): number {
@@ -74,14 +76,20 @@ function getChromaDeviation(cells: Rgb<Plane>, printMask: Plane): number {
   return deviationSum / Math.max(1, indicesByBand.flat().length);
 }
 
-/** Returns whether the page has the shape of an ID card, or enough printed area for a portrait. */
-function hasCardLayout({ width, height, values }: Plane): boolean {
+function hasCardShape({ width, height }: Plane): boolean {
   const aspectRatio = Math.max(width / height, height / width);
-  const printedFraction = values.reduce((sum, value) => sum + value, 0) / values.length;
-  return (
-    Math.abs(aspectRatio - CARD_ASPECT_RATIO) < CARD_ASPECT_TOLERANCE ||
-    printedFraction > MIN_PORTRAIT_AREA_FRACTION
-  );
+  return Math.abs(aspectRatio - CARD_ASPECT_RATIO) < CARD_ASPECT_TOLERANCE;
+}
+
+function hasPortraitArea({ width, values }: Plane): boolean {
+  const interiorValues = values.filter((_value, index) => {
+    const x = (index % width) / width;
+    const y = index / values.length;
+    return Math.min(x, y, 1 - x, 1 - y) > BORDER_FRACTION;
+  });
+  const printedFraction =
+    interiorValues.reduce((sum, value) => sum + value, 0) / interiorValues.length;
+  return printedFraction > MIN_PORTRAIT_AREA_FRACTION;
 }
 
 /** `backgroundCells` is the page without its text, and `printMask` marks its printed areas. */
@@ -93,5 +101,5 @@ export function classifyMaterial(
   const isDark = hasDarkBackground(luma);
   if (isDark || getMedianSaturation(backgroundCells) > MAX_CAST_SATURATION) return 'darkCard';
   const isTinted = getChromaDeviation(backgroundCells, printMask) > MAX_PAPER_CHROMA_DEVIATION;
-  return isTinted && hasCardLayout(printMask) ? 'tintedCard' : 'paper';
+  return isTinted && (hasCardShape(luma) || hasPortraitArea(printMask)) ? 'tintedCard' : 'paper';
 }

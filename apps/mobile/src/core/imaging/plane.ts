@@ -26,32 +26,37 @@ export function mapPlane(plane: Plane, mapValue: (value: number, index: number) 
 }
 
 export function splitChannels(rgbaPixels: Uint8Array, size: Size): Rgb<Plane> {
-  return mapChannels([0, 1, 2], (offset) => {
-    const plane = createPlane(size);
-    const { values } = plane;
-    for (let index = 0; index < values.length; index++)
-      values[index] = rgbaPixels[4 * index + offset]!;
-    return plane;
-  });
+  const channels = mapChannels([size, size, size], (channelSize) => createPlane(channelSize));
+  const [{ values: red }, { values: green }, { values: blue }] = channels;
+  for (let index = 0, pixelCount = red.length; index < pixelCount; index++) {
+    const offset = 4 * index;
+    red[index] = rgbaPixels[offset]!;
+    green[index] = rgbaPixels[offset + 1]!;
+    blue[index] = rgbaPixels[offset + 2]!;
+  }
+  return channels;
 }
 
-export function computeLuma([red, green, blue]: Rgb<Plane>): Plane {
-  const [redWeight, greenWeight, blueWeight] = LUMA_WEIGHTS;
+export function computeLuma([red, { values: green }, { values: blue }]: Rgb<Plane>): Plane {
+  const [redWeight, greenWeight, blueWeight] = mapChannels(LUMA_WEIGHTS, (weight) =>
+    Math.round(256 * weight),
+  );
   return mapPlane(
     red,
     (value, index) =>
-      redWeight * value + greenWeight * green.values[index]! + blueWeight * blue.values[index]!,
+      (redWeight * value + greenWeight * green[index]! + blueWeight * blue[index]! + 128) >> 8,
   );
 }
 
 /** Returns the smallest value that at least `fraction` of `values` do not exceed. */
 export function getPercentile(values: Uint8ClampedArray, fraction: number): number {
   const histogram = new Uint32Array(256);
-  for (let index = 0; index < values.length; index++) histogram[values[index]!]!++;
+  const valueCount = values.length;
+  for (let index = 0; index < valueCount; index++) histogram[values[index]!]!++;
   let cumulativeCount = 0;
   return histogram.findIndex((count) => {
     cumulativeCount += count;
-    return cumulativeCount >= fraction * values.length;
+    return cumulativeCount >= fraction * valueCount;
   });
 }
 
@@ -74,20 +79,17 @@ export function averageCells({ values, width, height }: Plane, cellSizePx: numbe
   });
 }
 
-/** The inverse of `averageCells`: gives each pixel of `size` the value of its cell. */
-export function expandCells(cells: Plane, cellSizePx: number, size: Size): Plane {
-  const plane = createPlane(size);
-  const { values, width, height } = plane;
-  for (let y = 0; y < height; y++) {
-    const rowStart = y * width;
-    if (y % cellSizePx > 0) {
-      values.copyWithin(rowStart, rowStart - width, rowStart);
-      continue;
-    }
-    const cellRowStart = (y / cellSizePx) * cells.width;
-    for (let x = 0; x < width; x++) {
-      values[rowStart + x] = cells.values[cellRowStart + Math.floor(x / cellSizePx)]!;
-    }
-  }
-  return plane;
+/** Returns a copy of `plane` in which the square of each cell under `cellMask` has that cell's value. */
+export function fillCells(plane: Plane, cells: Plane, cellMask: Plane, cellSizePx: number): Plane {
+  const { width, height } = plane;
+  const values = plane.values.slice();
+  cells.values.forEach((value, cellIndex) => {
+    if (cellMask.values[cellIndex] === 0) return;
+    const left = (cellIndex % cells.width) * cellSizePx;
+    const top = Math.floor(cellIndex / cells.width) * cellSizePx;
+    const right = Math.min(width, left + cellSizePx);
+    const bottom = Math.min(height, top + cellSizePx);
+    for (let y = top; y < bottom; y++) values.fill(value, y * width + left, y * width + right);
+  });
+  return { ...plane, values };
 }

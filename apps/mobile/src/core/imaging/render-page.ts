@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 
 import {
   areEditsEqual,
@@ -9,8 +9,9 @@ import {
 } from '../documents/page';
 import { getRectifiedSize } from '../geometry/page-size';
 import { getMaxCornerDistance } from '../geometry/quadrilateral';
-import { FULL_FRAME_CORNERS, type Quadrilateral, type Size } from '../geometry/shapes';
+import { FULL_FRAME_CORNERS, type Quadrilateral } from '../geometry/shapes';
 import type { Skia } from '../ports/skia';
+import { eraseBackground } from './erase-background';
 import { createFilterPaint } from './filters';
 import { fitSize } from './image-size';
 import {
@@ -20,20 +21,16 @@ import {
   getImageSize,
   readRgbaPixels,
   resizeImage,
-  WHITE,
   type EncodedImage,
 } from './images';
 import { estimateLighting, isEvenlyWhite, LIGHTING_LONG_EDGE_PX, type Lighting } from './lighting';
 import { splitChannels } from './plane';
 import { createPerspectiveShader, createShaderPaint } from './shaders';
-import { CLIP_OPERATION_DIFFERENCE } from './skia-constants';
 import { runWithSkia, type SkiaScope } from './skia-scope';
 
 export const MAX_PAGE_LONG_EDGE_PX = 3000;
 const THUMBNAIL_LONG_EDGE_PX = 400;
 const THUMBNAIL_QUALITY = 80;
-/** An ID-1 card has a corner radius of 3.18 mm and a short side of 53.98 mm. */
-const CARD_CORNER_RADIUS_FRACTION = 3.18 / 53.98;
 
 /** The edits that leave a source image as it is. */
 export const IDENTITY_EDITS: PageEdits = {
@@ -47,17 +44,6 @@ interface PreparedPage {
   /** Returns Original in place of Enhanced if the page has no shadow or color cast to remove. */
   readonly resolveFilter: (filter: PageFilter) => PageFilter;
   readonly drawPage: (filter: PageFilter, rotation: Rotation, maxLongEdgePx: number) => SkImage;
-}
-
-/** Whitens the table that shows outside a card's rounded corners. */
-function eraseCardCorners(canvas: SkCanvas, size: Size): void {
-  const radius = CARD_CORNER_RADIUS_FRACTION * Math.min(size.width, size.height);
-  canvas.clipRRect(
-    { rect: { x: 0, y: 0, ...size }, rx: radius, ry: radius },
-    CLIP_OPERATION_DIFFERENCE,
-    true,
-  );
-  canvas.drawColor(WHITE);
 }
 
 /** Decodes the source once, and estimates its lighting at most once, for any number of drawings. */
@@ -94,10 +80,9 @@ function preparePage(
       filter === 'original'
         ? createShaderPaint(scope, shader)
         : createFilterPaint(scope, { shader, size }, filter, getLighting());
-    const isCroppedCard = filter !== 'original' && isCropped && getLighting().material !== 'paper';
     return drawRotatedImage(scope, size, rotation, (canvas) => {
       canvas.drawPaint(paint);
-      if (isCroppedCard) eraseCardCorners(canvas, size);
+      if (isCropped && filter !== 'original') eraseBackground(scope, canvas, size, getLighting());
     });
   }
 
