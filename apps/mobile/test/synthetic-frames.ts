@@ -31,6 +31,8 @@ interface Surface {
   readonly luma?: number;
   /** Selects the layout of its text. Without it, the surface is blank. */
   readonly textSeed?: number;
+  /** Returns whether a point, in fractions of the surface, has ink in addition to the text. */
+  readonly hasInk?: (point: Point) => boolean;
 }
 
 interface FrameOptions {
@@ -54,6 +56,7 @@ function createSurfaceSampler({
   corners,
   luma = 225,
   textSeed,
+  hasInk,
 }: Surface): (point: Point) => number | null {
   const homography = invertHomography(getHomography({ width: 1, height: 1 }, corners));
   const strokes = textSeed === undefined ? [] : generateStrokes(textSeed);
@@ -61,6 +64,7 @@ function createSurfaceSampler({
     const { x, y } = projectPoint(homography, point);
     const margin = Math.min(x, y, 1 - x, 1 - y);
     if (margin < 0) return null;
+    if (hasInk?.({ x, y })) return INK_LUMA;
     const strokeIndex = Math.floor(
       (Math.floor(y * TEXT_LINE_COUNT) + x) * WORDS_PER_LINE * STROKES_PER_WORD,
     );

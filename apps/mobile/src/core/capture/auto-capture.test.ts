@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 
 import { ANGLED_PAGE_CORNERS, createCorners, renderFrame } from '../../../test/synthetic-frames';
 import { analyzeFrame } from '../edges/analyze-frame';
+import { computePageSignature } from '../edges/page-signature';
 import { mapCorners } from '../geometry/quadrilateral';
 import { getAutoCaptureStatus, getSteadyProgress, trackSteadyPage } from './auto-capture';
 
@@ -18,13 +19,32 @@ function shiftPage(page, offsetY) {
   return { ...page, corners: mapCorners(page.corners, ({ x, y }) => ({ x, y: y + offsetY })) };
 }
 
+function setOutline({ image }, ...cornerPairs) {
+  const corners = createCorners(...cornerPairs);
+  return { image, corners, signature: computePageSignature(image, corners) };
+}
+
+function createCapturedContext(page) {
+  return { capturedSignatures: [page.signature], lastCapturedPage: page };
+}
+
 function trackFrames(
   pages,
-  { isEnabled = true, capturedSignatures = [], intervalMs = FRAME_INTERVAL_MS } = {},
+  {
+    isEnabled = true,
+    capturedSignatures = [],
+    lastCapturedPage = null,
+    intervalMs = FRAME_INTERVAL_MS,
+  } = {},
 ) {
   return pages.reduce(
     (previous, page, index) =>
-      trackSteadyPage(previous, page, { nowMs: index * intervalMs, isEnabled, capturedSignatures }),
+      trackSteadyPage(previous, page, {
+        nowMs: index * intervalMs,
+        isEnabled,
+        capturedSignatures,
+        lastCapturedPage,
+      }),
     null,
   );
 }
@@ -91,11 +111,34 @@ test('searches again after the page has gone', () => {
 test('recognizes a captured page that leaves the frame and returns', () => {
   const frames = [...repeatFrame(null, 2000), ...repeatFrame(shiftPage(firstPage, 0.1), 5000)];
 
-  expect(getStatusAfter(frames, { capturedSignatures: [firstPage.signature] })).toBe('captured');
+  expect(getStatusAfter(frames, createCapturedContext(firstPage))).toBe('captured');
 });
 
 test('is ready for the next page of a stack, although the outline never moved', () => {
   const frames = [...repeatFrame(firstPage, 500), ...repeatFrame(secondPage, 1600)];
 
-  expect(getStatusAfter(frames, { capturedSignatures: [firstPage.signature] })).toBe('ready');
+  expect(getStatusAfter(frames, createCapturedContext(firstPage))).toBe('ready');
+});
+
+test('recognizes a page that was captured with an incorrect outline', () => {
+  const oversizedPage = setOutline(
+    firstPage,
+    [0.2, 0.18],
+    [0.78, 0.14],
+    [0.92, 0.97],
+    [0.12, 0.98],
+  );
+
+  expect(getStatusAfter(repeatFrame(firstPage, 5000), createCapturedContext(oversizedPage))).toBe(
+    'captured',
+  );
+});
+
+test('is ready for a page that lies beside the captured one', () => {
+  const leftPage = setOutline(firstPage, [0.2, 0.2], [0.5, 0.2], [0.5, 0.8], [0.2, 0.8]);
+  const rightPage = setOutline(firstPage, [0.5, 0.2], [0.8, 0.2], [0.8, 0.8], [0.5, 0.8]);
+
+  expect(getStatusAfter(repeatFrame(rightPage, 1300), createCapturedContext(leftPage))).toBe(
+    'ready',
+  );
 });

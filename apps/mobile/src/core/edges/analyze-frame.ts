@@ -12,6 +12,8 @@ export interface DetectedPage {
   /** In fractions of the frame's size. */
   readonly corners: Quadrilateral;
   readonly signature: PageSignature;
+  /** The whole frame at the search size. */
+  readonly image: LumaImage;
 }
 
 export interface FrameAnalysis {
@@ -28,6 +30,6 @@ export function analyzeFrame(frame: LumaImage): FrameAnalysis {
   const corners = outline && finalizeCorners(outline.corners);
   return {
     frameSize: { width: frame.width, height: frame.height },
-    page: corners && { corners, signature: computePageSignature(image, corners) },
+    page: corners && { corners, signature: computePageSignature(image, corners), image },
   };
 }

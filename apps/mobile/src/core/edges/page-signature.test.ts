@@ -29,6 +29,20 @@ test.each([2, 3, 4])('tells apart page %i, which has the same line spacing', (te
   expect(includesPage(knownSignatures, readSignature({ textSeed }))).toBe(false);
 });
 
+test('tells apart sparse pages that share a letterhead', () => {
+  const [first, second] = [0.4, 0.6].map((lineY) =>
+    readSignature({
+      hasInk({ x, y }) {
+        const isLetterhead = y > 0.1 && y < 0.18 && x % 0.25 < 0.15;
+        const isTextLine = Math.abs(y - lineY) < 0.006 && x % 0.012 < 0.005;
+        return x > 0.1 && x < 0.9 && (isLetterhead || isTextLine);
+      },
+    }),
+  );
+
+  expect(includesPage([first], second)).toBe(false);
+});
+
 test('tells apart a blank page', () => {
   expect(includesPage(knownSignatures, readSignature({}))).toBe(false);
 });

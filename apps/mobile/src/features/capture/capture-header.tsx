@@ -10,7 +10,8 @@ import { useVault } from '../../state/vault-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
-import { CloseButton } from '../../ui/navigation-bar';
+import { CloseButton, MAX_REGULAR_FONT_SCALE } from '../../ui/navigation-bar';
+import { MaxFontScaleContext } from '../../ui/text';
 import { spacing } from '../../ui/theme';
 import type { CameraSession } from './use-camera-session';
 
@@ -39,27 +40,29 @@ export function CaptureHeader({
   );
   return (
     <View style={styles.header}>
-      <View style={styles.row}>
-        <CloseButton onPress={onClose} />
-        <View style={styles.spacer} />
-        {session.problem === null && isAutoCaptureOn !== undefined && (
-          <Button
-            variant="outlined"
-            size="compact"
-            label={t(isAutoCaptureOn ? 'autoCaptureOn' : 'autoCaptureOff')}
-            onPress={toggleAction.run}
-            style={styles.autoCapture}
-          />
-        )}
-        {session.hasTorch && (
-          <IconButton
-            icon={session.isTorchOn ? 'flash' : 'flash-off-outline'}
-            color={session.isTorchOn ? 'warning' : 'primary'}
-            label={t(session.isTorchOn ? 'turnTorchOff' : 'turnTorchOn')}
-            onPress={session.toggleTorch}
-          />
-        )}
-      </View>
+      <MaxFontScaleContext value={MAX_REGULAR_FONT_SCALE}>
+        <View style={styles.row}>
+          <CloseButton onPress={onClose} />
+          <View style={styles.spacer} />
+          {session.problem === null && isAutoCaptureOn !== undefined && (
+            <Button
+              variant="outlined"
+              size="compact"
+              label={t(isAutoCaptureOn ? 'autoCaptureOn' : 'autoCaptureOff')}
+              onPress={toggleAction.run}
+              style={styles.autoCapture}
+            />
+          )}
+          {session.hasTorch && (
+            <IconButton
+              icon={session.isTorchOn ? 'flash' : 'flash-off-outline'}
+              color={session.isTorchOn ? 'warning' : 'primary'}
+              label={t(session.isTorchOn ? 'turnTorchOff' : 'turnTorchOn')}
+              onPress={session.toggleTorch}
+            />
+          )}
+        </View>
+      </MaxFontScaleContext>
       {hasCaptureFailed ? (
         <Banner
           icon="alert-circle-outline"

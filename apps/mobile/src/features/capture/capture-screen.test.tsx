@@ -4,7 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { loadNodeSkia } from '../../../test/node/node-skia';
 import { createTestDevice, renderRoute } from '../../../test/render-route';
-import { pressControl } from '../../../test/screen-actions';
+import { pressButton } from '../../../test/screen-queries';
 import { ANGLED_PAGE_CORNERS, renderFrame } from '../../../test/synthetic-frames';
 import { encodeFrameAsPhoto } from '../../../test/synthetic-photos';
 import { insertPage } from '../../core/documents/page-repository';
@@ -50,6 +50,11 @@ async function createDraftWithPages(pageCount) {
   return draftId;
 }
 
+async function pressShutter() {
+  await screen.findByRole('button', { name: 'Take photo', disabled: false });
+  await pressButton('Take photo');
+}
+
 function holdPageStill(durationMs) {
   return act(async () => {
     for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += 100) {
@@ -63,8 +68,8 @@ describe('shutter', () => {
   test('adds a page for each photo', async () => {
     await renderCapture();
 
-    await pressControl('Take photo');
-    await pressControl('Take photo');
+    await pressShutter();
+    await pressShutter();
 
     await screen.findByRole('button', { name: 'Done', disabled: false });
     expect(await screen.findByText('2 of 50 pages')).toBeOnTheScreen();
@@ -83,7 +88,7 @@ describe('shutter', () => {
     platform.camera.photo = null;
     await renderCapture();
 
-    await pressControl('Take photo');
+    await pressShutter();
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/That page wasn’t saved/);
   });
@@ -93,7 +98,7 @@ describe('shutter', () => {
     await renderCapture({ draftId, replacedPageId: 'copy-1' });
     await screen.findByText('Retaking page 2');
 
-    await pressControl('Take photo');
+    await pressShutter();
     await screen.findByRole('button', { name: 'Save' });
 
     const pages = await listDraftPages(vault.database, draftId);
@@ -105,11 +110,17 @@ describe('shutter', () => {
     fireEvent.press(await screen.findByRole('radio', { name: 'ID card' }));
 
     await screen.findByText('Front of the card');
-    await pressControl('Take photo');
+    await pressShutter();
     await screen.findByText('Now the back of the card');
-    await pressControl('Take photo');
+    await pressShutter();
 
     expect(await screen.findByRole('heading', { name: /Page \d of 2/ })).toBeOnTheScreen();
+  });
+
+  test('ID card mode continues with the back when its route is restored', async () => {
+    await renderCapture({ isCardMode: true, hasCardFront: true });
+
+    expect(await screen.findByText('Now the back of the card')).toBeOnTheScreen();
   });
 });
 
@@ -136,7 +147,7 @@ describe('auto capture', () => {
 
   test('takes nothing when it is turned off', async () => {
     await renderReadyCapture();
-    await pressControl('Auto capture on');
+    await pressButton('Auto capture on');
     await screen.findByRole('button', { name: 'Auto capture off' });
 
     await holdPageStill(5000);
@@ -149,7 +160,7 @@ describe('camera', () => {
   test('turns the torch on', async () => {
     await renderCapture();
 
-    await pressControl('Turn torch on');
+    await pressButton('Turn torch on');
 
     expect(platform.camera.isTorchOn).toBe(true);
   });
@@ -182,7 +193,7 @@ describe('camera', () => {
     const openSystemSettings = jest.spyOn(platform.appLifecycle, 'openSystemSettings');
     await renderCapture();
 
-    await pressControl('Open Settings');
+    await pressButton('Open Settings');
 
     await waitFor(() => expect(openSystemSettings).toHaveBeenCalled());
   });
@@ -216,7 +227,7 @@ describe('camera', () => {
     await screen.findByText('The camera stopped');
 
     platform.camera.failure = null;
-    await pressControl('Try again');
+    await pressButton('Try again');
 
     expect(
       await screen.findByRole('button', { name: 'Take photo', disabled: false }),
@@ -237,7 +248,7 @@ describe('closing', () => {
     const draftId = await createDraftWithPages(2);
     await renderCapture({ draftId });
 
-    await pressControl('Close');
+    await pressButton('Close');
 
     await screen.findByText('The 2 pages you scanned will be deleted.');
     expect(await findDraft(vault.database, draftId)).not.toBeNull();
@@ -247,8 +258,8 @@ describe('closing', () => {
     const draftId = await createDraftWithPages(1);
     await renderCapture({ draftId });
 
-    await pressControl('Close');
-    await pressControl('Discard scan');
+    await pressButton('Close');
+    await pressButton('Discard scan');
 
     await screen.findByRole('heading', { name: 'Home' });
     expect(await findDraft(vault.database, draftId)).toBeNull();

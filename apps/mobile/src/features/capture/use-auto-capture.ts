@@ -40,6 +40,7 @@ export function useAutoCapture(storedPages: readonly Page[]): AutoCapture {
     .filter((signature) => signature !== undefined);
   // A frame's signature matches later frames even if the stored page was cropped differently.
   const frameSignaturesRef = useRef<PageSignature[]>([]);
+  const lastCapturedPageRef = useRef<DetectedPage | null>(null);
   const steadyPageRef = useRef<SteadyPage | null>(null);
   const [status, setStatus] = useState<AutoCaptureStatus>('searching');
   const progress = useSharedValue(0);
@@ -52,9 +53,11 @@ export function useAutoCapture(storedPages: readonly Page[]): AutoCapture {
         nowMs: vault.ports.clock.getElapsedMs(),
         isEnabled,
         capturedSignatures: [...storedSignatures, ...frameSignaturesRef.current],
+        lastCapturedPage: lastCapturedPageRef.current,
       });
       const nextStatus = getAutoCaptureStatus(steadyPage);
       steadyPageRef.current = steadyPage;
+      if (nextStatus === 'captured') lastCapturedPageRef.current = steadyPage;
       progress.set(withTiming(getSteadyProgress(steadyPage), FRAME_ANIMATION));
       setStatus(nextStatus);
       return nextStatus;
@@ -62,7 +65,9 @@ export function useAutoCapture(storedPages: readonly Page[]): AutoCapture {
     async recordCapture(capture) {
       const steadyPage = steadyPageRef.current;
       await capture();
-      if (steadyPage !== null) frameSignaturesRef.current.push(steadyPage.signature);
+      if (steadyPage === null) return;
+      frameSignaturesRef.current.push(steadyPage.signature);
+      lastCapturedPageRef.current = steadyPage;
     },
   };
 }

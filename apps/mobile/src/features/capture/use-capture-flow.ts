@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import type { CameraHandle } from '../../core/ports/camera';
 import { addPhotoPage } from '../../core/scanning/add-page';
 import { createDraft } from '../../core/scanning/drafts';
@@ -19,14 +17,17 @@ interface CaptureFlow {
 export function useCaptureFlow({ navigation, route }: ScreenProps<'Capture'>): CaptureFlow {
   const vault = useVault();
   const { haptics } = vault.ports;
-  const { replacedPageId } = route.params;
-  const [cardSide, setCardSide] = useState<CardSide | null>(null);
+  // Route parameters survive a lock.
+  const { replacedPageId, isCardMode = false, hasCardFront = false } = route.params;
+  const nextCardSide = hasCardFront ? 'back' : 'front';
+  const cardSide = isCardMode ? nextCardSide : null;
 
   return {
     cardSide,
-    setCardMode(isCardMode) {
+    setCardMode(isEnabled) {
+      if (isEnabled === isCardMode) return;
       haptics.playFeedback('selection');
-      setCardSide(isCardMode ? (cardSide ?? 'front') : null);
+      navigation.setParams({ isCardMode: isEnabled, hasCardFront: false });
     },
     async capturePage(camera) {
       const draftId = route.params.draftId ?? (await createDraft(vault));
@@ -44,7 +45,7 @@ export function useCaptureFlow({ navigation, route }: ScreenProps<'Capture'>): C
       if (replacedPageId !== undefined || cardSide === 'back') {
         if (navigation.isFocused()) navigation.popTo('PageEditor', { draftId });
       } else if (cardSide === 'front') {
-        setCardSide((currentSide) => currentSide && 'back');
+        navigation.setParams({ hasCardFront: true });
       }
     },
   };

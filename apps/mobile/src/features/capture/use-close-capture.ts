@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation, useNavigationState } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { discardDraft } from '../../core/scanning/drafts';
@@ -32,7 +32,7 @@ export function useCloseCapture(draftId: string | undefined, hasPages: boolean):
     else discardAction.run();
   }
 
-  useBackHandler(useIsFocused() && !isConfirming, requestClose);
+  useBackHandler(!isConfirming, requestClose);
   return {
     isConfirming,
     requestClose,

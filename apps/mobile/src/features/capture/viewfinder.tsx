@@ -1,5 +1,5 @@
-import { useEffect, useRef, type ReactNode, type RefObject } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useRef, type ReactNode, type RefObject } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { DetectedPage } from '../../core/edges/analyze-frame';
 import type { CameraHandle } from '../../core/ports/camera';
@@ -7,6 +7,7 @@ import { usePlatform } from '../../state/platform-context';
 import { createStylesHook } from '../../ui/create-styles-hook';
 import { Text } from '../../ui/text';
 import { radii, spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
 import { FocusLayer } from './focus-layer';
 import { LiveOutline, type LiveOutlineHandle } from './live-outline';
 import type { CameraSession } from './use-camera-session';
@@ -33,7 +34,7 @@ export function Viewfinder({
   const { CameraView } = usePlatform().camera;
   const outlineRef = useRef<LiveOutlineHandle>(null);
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(hint), [hint]);
+  useAnnouncement(hint);
 
   return (
     <View style={styles.viewfinder}>

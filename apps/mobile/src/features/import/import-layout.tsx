@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,7 +23,7 @@ export function ImportLayout({ onClose, footer, children }: ImportLayoutProps): 
   const storageQuery = useVaultQuery(['isStorageLow'], ({ ports }) =>
     isStorageLow(ports.fileStore),
   );
-  useBackHandler(useIsFocused(), onClose);
+  useBackHandler(true, onClose);
   return (
     <Screen
       header={
