@@ -3,6 +3,7 @@ import { scanSamples } from '../support/camera';
 import { captureScreen } from '../support/capture-screen';
 import { getFixturePath, importFiles, openFilePicker } from '../support/import';
 import { expect, test } from '../support/preview-test';
+import { setFreeByteCount } from '../support/storage';
 
 test.beforeEach(({ page }) => completeSetup(page));
 
@@ -65,4 +66,33 @@ test('import failures', async ({ page }) => {
   ]);
   await expect(page.getByText('2 files weren’t imported')).toBeVisible();
   await captureScreen(page, 'import-failures');
+});
+
+test('storage problems and slow rendering', async ({ page }) => {
+  await setFreeByteCount(page, 0);
+  await importFiles(page, ['exif-1.jpg', 'gray.jpg'].map(getFixturePath));
+  await expect(page.getByText('Less than 100 MB is free, so files')).toBeVisible();
+  await captureScreen(page, 'import-low-storage');
+
+  await page.getByRole('button', { name: /^One document/ }).click();
+  await expect(page.getByText('The import stopped')).toBeVisible();
+  await captureScreen(page, 'import-interrupted');
+
+  await setFreeByteCount(page, 1_000_000_000);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('radio', { name: 'B&W' }).locator('img')).toBeVisible();
+  await page.evaluate(() => {
+    window.preview.platform.fileStore.readFile = async () => null;
+  });
+  await page.getByRole('radio', { name: 'B&W' }).click();
+  await expect(page.getByText(/damaged/)).toBeVisible();
+  await captureScreen(page, 'page-editor-damaged');
+
+  await page.evaluate(() => {
+    window.preview.platform.fileStore.readFile = () => new Promise(() => {});
+  });
+  await page.getByRole('button', { name: 'Apply to all pages' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect(page.getByText('Finishing your pages')).toBeVisible();
+  await captureScreen(page, 'page-editor-rendering');
 });

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 
 import { expectConsistentBlobs } from '../../../test/expect-atomic-operation';
+import { createFaultInjector } from '../../../test/fault-injector';
 import { addTestDocument } from '../../../test/test-documents';
 import { addTestDraft } from '../../../test/test-drafts';
 import { createBlankJpeg } from '../../../test/test-images';
@@ -43,6 +44,16 @@ beforeEach(async () => {
 function addPhoto(draftId: string, replacedPageId?: string) {
   const imageBytes = createBlankJpeg(vault.ports.skia);
   return addPhotoPage(vault, { draftId, replacedPageId, imageBytes, origin: 'pdf' });
+}
+
+/** Stops all writes halfway through the photo's first blob, and opens the vault again. */
+async function killDuringNextPhoto(draftId: string) {
+  const { ports } = vault;
+  const injector = createFaultInjector(ports);
+  vault = await reopenVault(vault, injector.ports);
+  injector.scheduleFault('interruption', 0);
+  await expect(addPhoto(draftId)).rejects.toThrow('Injected interruption');
+  vault = await reopenVault(vault, ports);
 }
 
 function createPageIds(pageCount: number) {
@@ -166,15 +177,16 @@ test('moves pages as in an array, whichever pages are deleted', async () => {
   );
 });
 
-test('resumes a scan that was interrupted at page 37 and saves its 50 pages', async () => {
-  await addTestDraft(vault, createPageIds(37));
-  vault = await reopenVault(vault);
+test('resumes a scan that was killed after page 37 and saves its 50 pages', async () => {
+  await killDuringNextPhoto(await addTestDraft(vault, createPageIds(37)));
 
   const draftId = (await findUnfinishedDraft(vault.database))?.id ?? '';
   for (let pageCount = 37; pageCount < 50; pageCount++) await addPhoto(draftId);
   const documentId = await saveDraft(vault, draftId, DETAILS);
 
-  expect(await listPages(vault.database, { documentId })).toHaveLength(50);
+  const pages = await listPages(vault.database, { documentId });
+  expect(pages).toHaveLength(50);
+  expect(pages.slice(0, 37).map(({ id }) => id)).toEqual(createPageIds(37));
 });
 
 test('refuses a 51st page', async () => {

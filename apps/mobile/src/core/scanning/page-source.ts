@@ -12,8 +12,7 @@ export function readSource(vault: Vault, page: Page): Promise<Uint8Array> {
   return vault.blobs.readBlob('source', page.blobs.source.hash);
 }
 
-export async function readSourceSize(vault: Vault, page: Page): Promise<Size> {
-  const sourceBytes = await readSource(vault, page);
+export function getSourceSize(sourceBytes: Uint8Array): Size {
   const size = readImageSize(sourceBytes);
   if (size === null) throw new ImageDecodeError(sourceBytes.length);
   return size;

@@ -3,7 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Size } from '../../core/geometry/shapes';
 import { findDraftPage, type DraftPage } from '../../core/scanning/draft-pages';
 import { getDraftPageNumber } from '../../core/scanning/page-number';
-import { readSourceSize } from '../../core/scanning/page-source';
+import { getSourceSize, readSource } from '../../core/scanning/page-source';
 import { createJpegDataUri } from '../../state/use-blob-image';
 import { useVault } from '../../state/vault-context';
 
@@ -23,12 +23,12 @@ export function useCropSource(pageId: string): UseQueryResult<CropSource | null>
     async queryFn() {
       const page = await findDraftPage(vault.database, pageId);
       if (page === null) return null;
-      const sourceBytes = await vault.blobs.readBlob('source', page.blobs.source.hash);
+      const sourceBytes = await readSource(vault, page);
       return {
         page,
         pageNumber: await getDraftPageNumber(vault.database, pageId),
         uri: createJpegDataUri(vault.ports.base64Encoder, sourceBytes),
-        size: await readSourceSize(vault, page),
+        size: getSourceSize(sourceBytes),
       };
     },
   });
