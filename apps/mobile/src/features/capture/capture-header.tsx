@@ -10,9 +10,10 @@ import { useVault } from '../../state/vault-context';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
-import { CloseButton, MAX_REGULAR_FONT_SCALE } from '../../ui/navigation-bar';
+import { CloseButton } from '../../ui/navigation-bar';
 import { MaxFontScaleContext } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { MAX_REGULAR_FONT_SCALE } from '../../ui/use-has-large-text';
 import type { CameraSession } from './use-camera-session';
 
 interface CaptureHeaderProps {

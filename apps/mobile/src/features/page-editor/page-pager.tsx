@@ -21,17 +21,20 @@ function SharpLayer({
   readonly page: DraftPage;
   readonly displaySize: Size;
 }): ReactNode {
+  const { preview } = useLargePreview(page);
+  return preview !== null && <PreviewImage preview={preview} displaySize={displaySize} />;
+}
+
+/** Covers the whole frame, because the page itself can be too narrow for the message. */
+function DamageNotice({ page }: { readonly page: DraftPage }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { preview, isDamaged } = useLargePreview(page);
-  if (isDamaged) {
-    return (
-      <View style={styles.notice}>
-        <StateCard icon="alert-circle-outline" tone="danger" title={t('errors.damagedPage')} />
-      </View>
-    );
-  }
-  return preview !== null && <PreviewImage preview={preview} displaySize={displaySize} />;
+  if (!useLargePreview(page).isDamaged) return null;
+  return (
+    <View style={styles.notice}>
+      <StateCard icon="alert-circle-outline" tone="danger" title={t('errors.damagedPage')} />
+    </View>
+  );
 }
 
 interface PagerPageProps {
@@ -128,6 +131,7 @@ export function PagePager({ pages, selectedIndex, onSelect }: PagePagerProps): R
                 isSelected={index === selectedIndex}
               />
             )}
+            {index === selectedIndex && <DamageNotice page={page} />}
           </View>
         ))}
       </ScrollView>
@@ -150,5 +154,15 @@ const useStyles = createStylesHook((colors) => ({
   },
   shadow: { borderRadius: radii.thumbnail, boxShadow: FLOATING_SHADOW },
   paper: { borderRadius: radii.thumbnail, backgroundColor: colors.paper, overflow: 'hidden' },
-  notice: { flex: 1, justifyContent: 'center', backgroundColor: colors.card },
+  notice: {
+    position: 'absolute',
+    top: PADDING.top,
+    bottom: PADDING.bottom,
+    left: PADDING.horizontal,
+    right: PADDING.horizontal,
+    justifyContent: 'center',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
 }));
