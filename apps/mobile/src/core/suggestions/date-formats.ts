@@ -41,7 +41,7 @@ const SEPARATOR = ' {0,2}[-/.,·|] {0,2}';
 const GAP = '[-/., ]{0,3}';
 const WRAPPING_GAP = '[-/.,\\s]{0,3}(?:(?:day of|of|del?)\\s)?';
 /** Rejects the remainder of a longer number, or of a date whose day is unreadable. */
-const NO_DAY_BEFORE = '(?<!/|\\b\\d\\d?[.,]|(?:^|[\\soil]|\\b[a-z])\\d\\S?[- ]|\\? )';
+const NO_DAY_BEFORE = '(?<!/|\\b\\d\\d?[.,]|(?:^|[\\soil]|\\b[a-z])\\d\\S?[- ]|[\\s?]\\? )';
 
 /** The 4 in "T4 MAR 2031", where a letter stands for an unknown first digit. */
 const HALF_READ_NUMBER = '(?<=\\b[a-z])\\d\\b';
@@ -105,8 +105,8 @@ export const DATE_FORMATS: readonly DateFormat[] = [
   ),
   // 20310314
   createFormat('ymd', '(20\\d\\d)(0[1-9]|1[0-2])([0-3]\\d)'),
-  // 14032031
-  createFormat('aby', '([0-3]\\d)([0-3]\\d)(20\\d\\d)'),
+  // 14032031, which is more likely an account number unless it directly follows a label
+  createFormat('aby', '(?<=(?:exp|expires|expiry|until)[.:]? ?)', '([0-3]\\d)([0-3]\\d)(20\\d\\d)'),
   // March 2031, MAR-31
   createFormat('my', NO_DAY_BEFORE, MONTH, WRAPPING_GAP, LONG_YEAR),
   createFormat('my', NO_DAY_BEFORE, MONTH, "(?:[-/.]| ?')?", SHORT_YEAR),

@@ -128,6 +128,12 @@ describe('a saved document', () => {
     expect(await readDocument()).toMatchObject({ docType: 'other', expiryDate: null });
   });
 
+  test('shows the detected expiry date beside Use all', async () => {
+    await renderDocumentRoute('Details');
+
+    expect(await screen.findByText(/details found\sExpires 14 Mar 2031/)).toBeOnTheScreen();
+  });
+
   test('keeps a typed value when Use all fills the other fields', async () => {
     const { readDocument } = await renderDocumentRoute('Details');
     await typeText('Document number', 'A1');
