@@ -6,6 +6,7 @@ import { downloadFile } from './download-file';
 /** Downloads the shared file. */
 export function createBrowserShareSheet(temporaryFileStore: FakeTemporaryFileStore): ShareSheet {
   return {
+    dismissSheet: () => Promise.resolve(),
     async shareFile(temporaryPath) {
       downloadFile(temporaryFileStore.copyFile(temporaryPath));
       return { isFileReleased: true };

@@ -135,8 +135,16 @@ describe('FilePicker adapter: directories', () => {
 });
 
 describe('ShareSheet adapter', () => {
+  test('dismisses the sheet only on iOS', async () => {
+    await createNativeShareSheet(systemModule).dismissSheet();
+    expect(systemModule.dismissShareSheet.mock.calls).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
+  });
+
   test("percent-encodes the characters that Android's URI parser rejects", async () => {
-    await createNativeShareSheet().shareFile('exports/Tax [2026]|a.pdf', 'application/pdf');
+    await createNativeShareSheet(systemModule).shareFile(
+      'exports/Tax [2026]|a.pdf',
+      'application/pdf',
+    );
     expect(shareAsync).toHaveBeenLastCalledWith(
       `${Paths.cache.uri}outgoing/exports/Tax%20%5B2026%5D%7Ca.pdf`,
       { mimeType: 'application/pdf' },
@@ -144,7 +152,10 @@ describe('ShareSheet adapter', () => {
   });
 
   test('reports the file as released only on iOS', async () => {
-    const result = await createNativeShareSheet().shareFile('exports/a.pdf', 'application/pdf');
+    const result = await createNativeShareSheet(systemModule).shareFile(
+      'exports/a.pdf',
+      'application/pdf',
+    );
     expect(result.isFileReleased).toBe(Platform.OS === 'ios');
   });
 });

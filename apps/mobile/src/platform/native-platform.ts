@@ -66,7 +66,7 @@ export function createNativePlatform(): Platform {
     region: createNativeRegion(),
     screenPrivacy: createNativeScreenPrivacy(),
     secureStore: createNativeSecureStore(),
-    shareSheet: createNativeShareSheet(),
+    shareSheet: createNativeShareSheet(systemModule),
     skia: Skia,
     temporaryFileStore: createNativeTemporaryFileStore(),
     textRecognizer: createNativeTextRecognizer(loadOcrModule()),

@@ -5,6 +5,7 @@ import type { SystemModule } from '../../modules/paperlatch-system';
 /** The local system module, implemented on the in-memory file system that expo-file-system ships for Jest. */
 export function createSimulatedSystemModule(): jest.Mocked<SystemModule> {
   return {
+    dismissShareSheet: jest.fn(async () => undefined),
     getElapsedMs: jest.fn(() => 0),
     getFreeByteCount: jest.fn(async () => 32_000_000_000),
     excludeFromBackup: jest.fn(async (_directoryUri) => undefined),

@@ -40,6 +40,7 @@ export function createExemptPlatform(platform: Platform, { runWithExemption }: A
         runWithExemption(() => secureStore.setAuthenticatedItem(key, value, prompt)),
     },
     shareSheet: {
+      ...shareSheet,
       shareFile: (path, mimeType) => runWithExemption(() => shareSheet.shareFile(path, mimeType)),
     },
   };

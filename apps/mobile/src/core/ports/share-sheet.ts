@@ -6,4 +6,6 @@ interface ShareResult {
 export interface ShareSheet {
   /** Shares the `TemporaryFileStore` file at `temporaryPath`. Also resolves if the user cancels. */
   shareFile(temporaryPath: string, mimeType: string): Promise<ShareResult>;
+  /** Closes the share sheet if it is open above the app. */
+  dismissSheet(): Promise<void>;
 }
