@@ -83,6 +83,6 @@ export const SAMPLE_DOCUMENTS: readonly SampleDocument[] = [
     expiryDate: '2032-01-28',
     tags: ['car'],
     folderPath: ['Household'],
-    reminder: { kind: 'renewal', targetDayOffset: 18, leadDays: [7, 1] },
+    reminder: { kind: 'other', targetDayOffset: 18, leadDays: [7, 1] },
   },
 ];
