@@ -33,7 +33,7 @@ jest.mock('react-native-reanimated', () => {
 Object.assign(globalThis, { TextDecoder });
 
 // react-query notifies components from a timer, outside the tests' own act() scopes.
-notifyManager.setNotifyFunction((notify) => void act(notify));
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 configure({ asyncUtilTimeout: 15_000 });
 
