@@ -14,19 +14,19 @@ export async function setStartTime(context: BrowserContext) {
 /** Opens the preview on a new device, and fails a test whose page logs a warning or an error. */
 export const test = baseTest.extend({
   page: async ({ page, context }, runTest) => {
-    const problems: string[] = [];
-    page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
+    const consoleMessages: string[] = [];
+    page.on('pageerror', (error) => consoleMessages.push(error.stack ?? error.message));
     page.on('console', (message) => {
       // Chromium logs every HTTP error status, including those that the backup protocol expects.
       const isHttpStatusLog = message.text().startsWith('Failed to load resource');
       if (['warning', 'error'].includes(message.type()) && !isHttpStatusLog)
-        problems.push(message.text());
+        consoleMessages.push(message.text());
     });
     await setStartTime(context);
     await page.goto('/');
     await page.waitForFunction(() => 'preview' in window);
     await runTest(page);
-    expect(problems, 'console warnings and errors').toEqual([]);
+    expect(consoleMessages, 'console warnings and errors').toEqual([]);
   },
 });
 

@@ -59,9 +59,10 @@ test('lets exactly one of 20 concurrent manifest writes win across two instances
     const results = await Promise.allSettled(
       manifests.map(({ bytes }, index) => accounts[index % 2].putManifest(bytes, manifestHash)),
     );
-    const winner = manifests[results.findIndex((result) => result.status === 'fulfilled')];
+    const acceptedManifest =
+      manifests[results.findIndex((result) => result.status === 'fulfilled')];
     expect(results.filter((result) => result.reason?.code === 'manifestChanged')).toHaveLength(19);
-    expect(await accounts[1].getManifest()).toEqual(winner.bytes);
+    expect(await accounts[1].getManifest()).toEqual(acceptedManifest.bytes);
   }
 });
 

@@ -16,7 +16,7 @@ import { deleteAccountSession, readAccountSession } from './cloud/account-sessio
 import {
   deleteCloudAccount,
   endSession,
-  keepThisDevice,
+  overwriteCloudBackup,
   requestBackup,
   setAutoBackupEnabled,
   setCloudPassphrase,
@@ -190,7 +190,7 @@ describe('a conflict', () => {
   test('is resolved by keeping this device', async () => {
     const device = await createConflictingDevices();
     const { vault, session } = device;
-    await keepThisDevice(vault, session, await readConflict(vault, session));
+    await overwriteCloudBackup(vault, session, await readConflict(vault, session));
     await getSyncJob(vault).requestRun();
     expect(await listTitles((await restoreOnNewDevice(device)).vault)).toEqual(['Passport']);
   });
@@ -202,7 +202,7 @@ describe('a conflict', () => {
     const { vault: otherVault } = await restoreOnNewDevice(device);
     await setCloudPassphrase(otherVault, session, 'a new passphrase');
     await getSyncJob(otherVault).requestRun();
-    await keepThisDevice(vault, session, await readConflict(vault, session));
+    await overwriteCloudBackup(vault, session, await readConflict(vault, session));
     await getSyncJob(vault).requestRun();
     const backup = await openBackup(
       ports.crypto,
@@ -217,7 +217,7 @@ describe('a conflict', () => {
     const conflict = await readConflict(vault, session);
     await addTestDocument(otherDevice.vault);
     await uploadBackup(otherDevice.vault, otherDevice.session);
-    await keepThisDevice(vault, session, conflict);
+    await overwriteCloudBackup(vault, session, conflict);
     expect(await readStatusAfterSync(vault)).toBe('conflict');
   });
 });

@@ -39,7 +39,7 @@ test('damps jitter', () => {
   expect(getMaxCornerDistance(outline, PAGE)).toBeLessThan(0.002);
 });
 
-test('keeps up with a moving page', () => {
+test('tracks a moving page', () => {
   const outline = getOutlineAfter([0, 0.03, 0.06, 0.09, 0.12].map(shiftPage));
 
   expect(getMaxCornerDistance(outline, shiftPage(0.12))).toBeLessThan(0.015);
@@ -61,7 +61,7 @@ test('does not spin when the detector starts at another corner', () => {
   ).toEqual(PAGE);
 });
 
-test('outlasts a few missed detections', () => {
+test('persists through a few missed detections', () => {
   expect(getOutlineAfter([PAGE, PAGE, null, null, null])).toEqual(PAGE);
 });
 

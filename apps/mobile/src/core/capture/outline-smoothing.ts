@@ -42,7 +42,7 @@ function followDetection(
 
 /**
  * Advances the outline by one frame. A new shape appears only when two consecutive frames agree, and
- * the outline outlasts missed detections for `OUTLINE_TIMEOUT_MS`, so it does not flicker.
+ * the outline persists through missed detections for `OUTLINE_TIMEOUT_MS`, so it does not flicker.
  */
 export function smoothOutline(
   state: OutlineState,

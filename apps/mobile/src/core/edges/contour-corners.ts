@@ -49,7 +49,7 @@ function createCorner(
   )
     return null;
 
-  const reach = OVERSHOOT_GAP_PX + Math.round(longSidePx * OVERSHOOT_FRACTION);
+  const overshootLengthPx = OVERSHOOT_GAP_PX + Math.round(longSidePx * OVERSHOOT_FRACTION);
   const isAtFold = foldPositions.some(
     (fold) => Math.abs(fold - position) < longSidePx * FOLD_DISTANCE_FRACTION,
   );
@@ -59,10 +59,10 @@ function createCorner(
     position,
     supportBefore: isAtFold
       ? 1
-      : getVisibleSupport(contour, position - reach, position - OVERSHOOT_GAP_PX),
+      : getVisibleSupport(contour, position - overshootLengthPx, position - OVERSHOOT_GAP_PX),
     supportAfter: isAtFold
       ? 1
-      : getVisibleSupport(contour, position + OVERSHOOT_GAP_PX, position + reach),
+      : getVisibleSupport(contour, position + OVERSHOOT_GAP_PX, position + overshootLengthPx),
   };
 }
 

@@ -31,13 +31,13 @@ export function findPageOutline(image: LumaImage, maxLineCount: number): PageOut
     traceContour(edgeMap, line),
   );
   const bentContours = findBentContours(straightContours, image);
-  const best = findBestOutline(
+  const bestCandidate = findBestOutline(
     straightContours.concat(bentContours, createBorderContours(image)),
     image,
   );
-  if (best === null) return null;
+  if (bestCandidate === null) return null;
 
-  const { outline, score } = best;
+  const { outline, score } = bestCandidate;
   const normalizePoint = ({ x, y }: Point): Point => ({
     x: x / image.width + 0.5,
     y: y / image.height + 0.5,

@@ -25,11 +25,11 @@ test('recognizes a page in uneven light', () => {
   expect(includesPage(knownSignatures, signature)).toBe(true);
 });
 
-test.each([2, 3, 4])('tells apart page %i, which has the same line spacing', (textSeed) => {
+test.each([2, 3, 4])('distinguishes page %i, which has the same line spacing', (textSeed) => {
   expect(includesPage(knownSignatures, readSignature({ textSeed }))).toBe(false);
 });
 
-test('tells apart sparse pages that share a letterhead', () => {
+test('distinguishes sparse pages that share a letterhead', () => {
   const [first, second] = [0.4, 0.6].map((lineY) =>
     readSignature({
       hasInk({ x, y }) {
@@ -43,7 +43,7 @@ test('tells apart sparse pages that share a letterhead', () => {
   expect(includesPage([first], second)).toBe(false);
 });
 
-test('tells apart a blank page', () => {
+test('distinguishes a blank page', () => {
   expect(includesPage(knownSignatures, readSignature({}))).toBe(false);
 });
 

@@ -27,7 +27,7 @@ export interface PageSignature {
    * line spacing that all pages of one document share.
    */
   readonly derivatives: Float32Array;
-  /** From 0 to 1. It tells apart sparse pages, whose derivatives a shared letterhead dominates. */
+  /** From 0 to 1. It distinguishes sparse pages, whose derivatives a shared letterhead dominates. */
   readonly darkness: Float32Array;
 }
 

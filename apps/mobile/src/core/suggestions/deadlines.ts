@@ -12,7 +12,7 @@ const MAX_DEADLINE_COUNT = 5;
 const SAME_DEADLINE_DAY_COUNT = 14;
 
 /** Returns the latest deadlines, one per date. */
-function takeLatest(deadlines: readonly DetectedDeadline[]): DetectedDeadline[] {
+function selectLatestDeadlines(deadlines: readonly DetectedDeadline[]): DetectedDeadline[] {
   return [...new Map(deadlines.map((deadline) => [deadline.date, deadline])).values()]
     .sort((first, second) => (first.date < second.date ? 1 : -1))
     .slice(0, MAX_DEADLINE_COUNT);
@@ -33,10 +33,10 @@ function isSameDeadline(deadline: Deadline, otherDeadline: Deadline): boolean {
  */
 export function detectDeadlines(analysis: DateAnalysis): DetectedDeadline[] {
   const { dates, verifiedDates, today } = analysis;
-  const verifiedDeadlines = takeLatest(
+  const verifiedDeadlines = selectLatestDeadlines(
     [...verifiedDates].map((date) => ({ date, kind: 'expiry', alternativeDate: null })),
   );
-  const printedDeadlines = takeLatest(
+  const printedDeadlines = selectLatestDeadlines(
     dates.flatMap(({ date, field, alternativeDate }) => {
       if (field !== 'expiry' && field !== 'return') return [];
       if (verifiedDeadlines.some((deadline) => differsByOneDigit(deadline.date, date))) return [];
@@ -47,7 +47,9 @@ export function detectDeadlines(analysis: DateAnalysis): DetectedDeadline[] {
   const computedDeadlines = computeDurationDeadlines(analysis)
     .filter((deadline) => !printedDeadlines.some((printed) => isSameDeadline(printed, deadline)))
     .map((deadline) => ({ ...deadline, alternativeDate: null }));
-  return takeLatest([...computedDeadlines, ...printedDeadlines, ...verifiedDeadlines]).filter(
-    ({ date }) => date >= today,
-  );
+  return selectLatestDeadlines([
+    ...computedDeadlines,
+    ...printedDeadlines,
+    ...verifiedDeadlines,
+  ]).filter(({ date }) => date >= today);
 }

@@ -66,9 +66,10 @@ export function detectDocumentType(lines: readonly string[]): DocumentType | nul
     }
   }
 
-  const [best, runnerUp] = [...scoresByType]
+  const [topMatch, secondMatch] = [...scoresByType]
     .map(([documentType, score]) => ({ documentType, score }))
     .sort((first, second) => second.score - first.score);
-  if (best === undefined || best.score < MIN_SCORE || best.score === runnerUp?.score) return null;
-  return best.documentType;
+  if (topMatch === undefined || topMatch.score < MIN_SCORE || topMatch.score === secondMatch?.score)
+    return null;
+  return topMatch.documentType;
 }

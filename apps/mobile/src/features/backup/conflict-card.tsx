@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { DataLossSheet } from '../../components/backup/data-loss-sheet';
 import { StatusCard } from '../../components/backup/status-card';
 import type { AccountSession } from '../../core/backup/cloud/account-session';
-import { keepThisDevice } from '../../core/backup/cloud/cloud-actions';
+import { overwriteCloudBackup } from '../../core/backup/cloud/cloud-actions';
 import type { CloudStatus } from '../../core/backup/cloud/cloud-status';
 import { mayLoseRemoteData, readConflict, type Conflict } from '../../core/backup/cloud/conflict';
 import { formatBackupError } from '../../locales/format-backup-error';
@@ -34,7 +34,7 @@ function ConflictChoice({ session, conflict }: ConflictChoiceProps): ReactNode {
   const vault = useVault();
   const navigation = useNavigation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const keepAction = useAsyncAction(() => keepThisDevice(vault, session, conflict));
+  const overwriteAction = useAsyncAction(() => overwriteCloudBackup(vault, session, conflict));
   const { local, remote, remoteLoss } = conflict;
   const formatTime = (epochMs: number): string => formatPastInstant(epochMs, vault.ports.clock);
 
@@ -78,8 +78,8 @@ function ConflictChoice({ session, conflict }: ConflictChoiceProps): ReactNode {
         <Button
           variant="outlined"
           label={t('conflict.keepLocal')}
-          isBusy={keepAction.isPending}
-          onPress={mayLoseRemoteData(conflict) ? () => setIsSheetOpen(true) : keepAction.run}
+          isBusy={overwriteAction.isPending}
+          onPress={mayLoseRemoteData(conflict) ? () => setIsSheetOpen(true) : overwriteAction.run}
         />
       </StatusCard>
       <DataLossSheet
@@ -88,7 +88,7 @@ function ConflictChoice({ session, conflict }: ConflictChoiceProps): ReactNode {
         loss={remoteLoss}
         onConfirm={() => {
           setIsSheetOpen(false);
-          keepAction.run();
+          overwriteAction.run();
         }}
         onClose={() => setIsSheetOpen(false)}
       />

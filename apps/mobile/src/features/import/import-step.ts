@@ -32,7 +32,7 @@ export function createStepDelegate(
 ): ImportDelegate {
   let progressStep: ImportStep = { kind: 'waiting' };
 
-  function askQuestion<Answer>(
+  function promptUser<Answer>(
     createStep: (onAnswer: (answer: Answer) => void) => ImportStep,
   ): Promise<Answer> {
     return new Promise((resolve, reject) => {
@@ -55,10 +55,10 @@ export function createStepDelegate(
       showStep(progressStep);
     },
     confirmCombine: (photoCount) =>
-      askQuestion((onAnswer) => ({ kind: 'combine', question: { photoCount, onAnswer } })),
+      promptUser((onAnswer) => ({ kind: 'combine', question: { photoCount, onAnswer } })),
     confirmSplit: (fileName, pageCount) =>
-      askQuestion((onAnswer) => ({ kind: 'split', question: { fileName, pageCount, onAnswer } })),
+      promptUser((onAnswer) => ({ kind: 'split', question: { fileName, pageCount, onAnswer } })),
     requestPassword: (fileName, isRetry) =>
-      askQuestion((onAnswer) => ({ kind: 'password', question: { fileName, isRetry, onAnswer } })),
+      promptUser((onAnswer) => ({ kind: 'password', question: { fileName, isRetry, onAnswer } })),
   };
 }

@@ -65,7 +65,7 @@ export async function setCloudPassphrase(
 }
 
 /** Resolves a conflict by replacing the manifest that the user reviewed, and no later one. */
-export function keepThisDevice(
+export function overwriteCloudBackup(
   vault: Vault,
   session: AccountSession,
   { manifestHash, laterPassphraseSlot }: Conflict,

@@ -14,7 +14,7 @@ import { CorruptObjectsError } from '../backup-errors';
 import { verifyBackup } from '../backup-reader';
 import { readBackupSummary } from '../backup-summary';
 import { queryDocumentBlobs } from '../snapshot-queries';
-import { keepThisDevice } from './cloud-actions';
+import { overwriteCloudBackup } from './cloud-actions';
 import { recordCorruption } from './cloud-state';
 import { readConflict } from './conflict';
 import { getSyncJob } from './sync-job';
@@ -105,7 +105,7 @@ test('does not report corruption for an object that a later backup deleted', asy
 test('lets another device replace a corrupt envelope', async () => {
   account.manifest.bytes = CORRUPT_BYTES;
   const { vault, session } = await createCloudDevice(['Passport'], device.ports.backupService);
-  await keepThisDevice(vault, session, await readConflict(vault, session));
+  await overwriteCloudBackup(vault, session, await readConflict(vault, session));
   await getSyncJob(vault).requestRun();
   expect(await readBackupSummary(vault)).toMatchObject({ status: 'backedUp' });
 });
