@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import {
   hashKey,
   keepPreviousData,
@@ -18,6 +19,7 @@ export function usePaginatedVaultQuery<Row>(
   readRows: (vault: Vault, pagination: Pagination) => Promise<Row[]>,
 ): { query: UseInfiniteQueryResult<Row[]>; loadNextPage: () => void } {
   const vault = useVault();
+  const navigation = useNavigation();
   const query = useInfiniteQuery({
     queryKey: [VAULT_QUERY_KEY, ...queryKey],
     queryFn: ({ pageParam }) => readRows(vault, { offset: pageParam, limit: ROWS_PER_PAGE }),
@@ -37,5 +39,10 @@ export function usePaginatedVaultQuery<Row>(
     if (isPageMissing && hasNextPage && !isFetching && !isError) void fetchNextPage();
   }, [isPageMissing, hasNextPage, isFetching, isError, fetchNextPage]);
 
-  return { query, loadNextPage: () => setRequest({ serializedKey, rowCount: rowCount + 1 }) };
+  function loadNextPage(): void {
+    // A hidden list can measure its rows as empty, and would then request every page.
+    if (navigation.isFocused()) setRequest({ serializedKey, rowCount: rowCount + 1 });
+  }
+
+  return { query, loadNextPage };
 }
